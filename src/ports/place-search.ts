@@ -1,0 +1,20 @@
+import type { LatLng } from '@/core/geo';
+
+export interface PlaceSuggestion extends LatLng {
+  name: string;
+  kind: 'country' | 'region' | 'city' | 'landmark';
+  /** The town that a landmark is in. */
+  city: string | null;
+  region: string | null;
+  country: string | null;
+  /** The reach of a country, region or other area. Null for a town or a single sight. */
+  radiusKm: number | null;
+}
+
+export interface PlaceSearch {
+  search: (query: string, limit?: number) => Promise<PlaceSuggestion[]>;
+  /** The place to name a point after, or null far from everything. */
+  nearest: (point: LatLng) => Promise<PlaceSuggestion | null>;
+  /** A well-known place, chosen at random. */
+  surprise: () => Promise<PlaceSuggestion>;
+}

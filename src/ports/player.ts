@@ -1,0 +1,26 @@
+import type { ComponentType, Ref } from 'react';
+
+export interface PlayerHandle {
+  /** Moves to that second and plays from there. */
+  seekTo: (seconds: number) => void;
+  pause: () => void;
+}
+
+export type PlayerEvent =
+  | { type: 'ready' }
+  | { type: 'time'; seconds: number }
+  | { type: 'ended' }
+  /** YouTube's own error code, or null when the player itself did not load. */
+  | { type: 'error'; code: number | null };
+
+export interface PlayerProps {
+  ref?: Ref<PlayerHandle>;
+  videoId: string;
+  startSec: number;
+  /** Turns tracking off. */
+  madeForKids: boolean;
+  onEvent: (event: PlayerEvent) => void;
+}
+
+/** Fills its parent, and starts playing when mounted. */
+export type Player = ComponentType<PlayerProps>;
