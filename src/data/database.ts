@@ -1,0 +1,51 @@
+import { createSignal, type Unsubscribe } from '@/core/signal';
+import type { Query, SqlFile } from '@/ports/sql';
+
+export interface Database {
+  /** One statement that only reads. */
+  query: Query;
+  /** Several reads that see one state of the file. */
+  read: <T>(work: (query: Query) => Promise<T>) => Promise<T>;
+  /** One transaction. Inside, use only the `query` handed to `work`: the queue is held. */
+  write: <T>(work: (query: Query) => Promise<T>) => Promise<T>;
+  /** Fires after each committed write, in this tab or another. */
+  onChange: (listener: () => void) => Unsubscribe;
+}
+
+async function inTransaction<T>(query: Query, work: (query: Query) => Promise<T>): Promise<T> {
+  await query('BEGIN IMMEDIATE');
+  try {
+    const result = await work(query);
+    await query('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back already, and refuses to do so twice.
+    await query('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Puts all use of a file in one queue, since a statement joins whatever transaction is open. */
+export function createDatabase(file: SqlFile): Database {
+  const changed = createSignal();
+  file.otherTabs?.onWrite(changed.emit);
+  let tail: Promise<unknown> = Promise.resolve();
+
+  const read: Database['read'] = (work) => {
+    const result = tail.then(() => file.withConnection(work));
+    tail = result.catch(() => undefined);
+    return result;
+  };
+
+  return {
+    query: (sql, params) => read((query) => query(sql, params)),
+    read,
+    async write(work) {
+      const result = await read((query) => inTransaction(query, work));
+      file.otherTabs?.announceWrite();
+      changed.emit();
+      return result;
+    },
+    onChange: changed.subscribe,
+  };
+}
