@@ -41,3 +41,21 @@ export const FilterSettingsSchema = v.object({
 export type FilterSettings = v.InferOutput<typeof FilterSettingsSchema>;
 
 export const DEFAULT_FILTERS: FilterSettings = v.parse(FilterSettingsSchema, {});
+
+/** The badge: one for each chip, and one for each other filter that is off its default. */
+export function activeFilterCount(filters: FilterSettings): number {
+  const { categories, keyword, uploaded } = filters;
+  const choices = ['radiusKm', 'order', 'length', 'language', 'safeSearch'] as const;
+  const others = [
+    keyword.trim() !== '',
+    typeof uploaded === 'string' ? uploaded !== 'any' : Boolean(uploaded.from ?? uploaded.to),
+    ...choices.map((name) => filters[name] !== DEFAULT_FILTERS[name]),
+  ];
+  return categories.length + others.filter(Boolean).length;
+}
+
+/** The chosen chips after a press on one. All clears the others. */
+export function toggleCategory(chosen: readonly Category[], chip: Category | 'all'): Category[] {
+  if (chip === 'all') return [];
+  return CATEGORIES.filter((category) => chosen.includes(category) !== (category === chip));
+}
