@@ -8,7 +8,7 @@ export interface Point {
 /** Where Web Mercator's square world ends. */
 const MAX_LATITUDE = 85.051129;
 const TILE_SIZE = 512;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));

@@ -1,0 +1,11 @@
+import type { FeatureCollection } from 'geojson';
+
+/** From the bottom up. */
+export const SCENE_SOURCES = ['area', 'trails', 'marks'] as const;
+export type SceneSource = (typeof SCENE_SOURCES)[number];
+
+/** All that is drawn over the basemap. A source is sent to the map only when its object changes. */
+export interface Scene extends Record<SceneSource, FeatureCollection> {
+  /** What is in view, in words: "Map, 23 videos". */
+  summary: string;
+}
