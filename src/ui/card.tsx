@@ -1,0 +1,115 @@
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable } from './touchable';
+
+/** What a list can add to any card. */
+export interface CardExtras {
+  onPress: () => void;
+  /** Its stop number, as on the map. */
+  number?: number;
+  /** The user's own words. */
+  note?: string | null;
+  /** A line of the app's own, such as where a video starts. */
+  remark?: string | null;
+  selected?: boolean;
+  /** Controls beside the card, outside its own press target. */
+  trailing?: ReactNode;
+}
+
+interface CardProps extends CardExtras {
+  picture: ReactNode;
+  title: string;
+  detail: string;
+  /** The end of the quiet line, which stays whole when the line is too long. */
+  figure?: string | null;
+  /** What the picture shows in badges, for screen readers. */
+  badges?: (string | null | false | undefined)[];
+}
+
+/** A picture, two lines of title and one quiet line: the row that every list of content uses. */
+export function Card(props: CardProps): ReactNode {
+  const { picture, title, detail, figure, badges = [], number, note, remark, trailing } = props;
+  const styles = useStyles();
+  const label = [title, detail, figure, ...badges, remark, note && `Note: ${note}`];
+  return (
+    <View style={[styles.card, props.selected && styles.selected]}>
+      <Touchable
+        aria-label={label.filter(Boolean).join(', ')}
+        onPress={props.onPress}
+        style={[styles.target, !trailing && styles.alone]}
+      >
+        <View>
+          {picture}
+          {number !== undefined && (
+            <View style={styles.number}>
+              <Text variant="badge" color="onAccent" centered maxFontSizeMultiplier={1.4}>
+                {number}
+              </Text>
+            </View>
+          )}
+        </View>
+        <View style={styles.words}>
+          <Text variant="label" numberOfLines={2}>
+            {title}
+          </Text>
+          <View style={styles.line}>
+            <Text variant="caption" color="quiet" numberOfLines={1} style={styles.shrinks}>
+              {detail}
+            </Text>
+            {!!figure && (
+              <Text variant="caption" color="quiet" numberOfLines={1} style={styles.stays}>
+                {`· ${figure}`}
+              </Text>
+            )}
+          </View>
+          {!!remark && (
+            <Text variant="caption" color="accent" numberOfLines={2}>
+              {remark}
+            </Text>
+          )}
+          {!!note && (
+            <View style={styles.line}>
+              <Icon of={StickyNote} size={14} color="accent" />
+              <Text variant="caption" numberOfLines={2} style={styles.shrinks}>
+                {note}
+              </Text>
+            </View>
+          )}
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  selected: { backgroundColor: colors.accentFill },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingVertical: space.sm,
+  },
+  alone: { paddingRight: space.lg },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, overflow: 'hidden' },
+  shrinks: { flexShrink: 1 },
+  stays: { flexShrink: 0 },
+  number: {
+    position: 'absolute',
+    top: -space.xs,
+    left: -space.xs,
+    minWidth: 22,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,87 @@
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
+
+import { messageFor } from '@/core/refusal';
+
+import { Button } from './button';
+import { ButtonRow } from './button-row';
+import { Dialog } from './dialog';
+import { Text } from './text';
+import { TextField } from './text-field';
+import { WRITE_FAILED } from './toast';
+
+interface PromptOptions {
+  label: string;
+  submitLabel: string;
+  initialText?: string;
+  inputProps?: TextInputProps;
+  /** The prompt closes when this resolves. If it throws, the text stays with the reason beside it. */
+  onSubmit: (text: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** A one-field form, for a dialog that shows it as one of its steps. */
+export function usePrompt(options: PromptOptions): { form: ReactNode; requestClose: () => void } {
+  const { label, submitLabel, initialText = '', inputProps, onSubmit, onClose } = options;
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string | null>(null);
+  const [isLeaving, setIsLeaving] = useState(false);
+  // Not state: the second tap of a double tap can come before the next render.
+  const isSubmitting = useRef(false);
+
+  async function submit(): Promise<void> {
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
+    try {
+      await onSubmit(text);
+      onClose();
+    } catch (failure) {
+      isSubmitting.current = false;
+      setError(messageFor(failure, WRITE_FAILED));
+    }
+  }
+
+  function edit(next: string): void {
+    setText(next);
+    setError(null);
+    setIsLeaving(false);
+  }
+
+  const form = (
+    <>
+      <TextField
+        autoFocus
+        submitBehavior={inputProps?.multiline ? 'newline' : 'submit'}
+        onSubmitEditing={inputProps?.multiline ? undefined : submit}
+        {...inputProps}
+        label={label}
+        value={text}
+        error={error}
+        onChangeText={edit}
+      />
+      {isLeaving ? (
+        <>
+          <Text role="alert">Discard what you typed?</Text>
+          <ButtonRow>
+            <Button label="Keep editing" onPress={() => setIsLeaving(false)} />
+            <Button label="Discard" kind="danger" onPress={onClose} />
+          </ButtonRow>
+        </>
+      ) : (
+        <Button label={submitLabel} kind="primary" onPress={submit} />
+      )}
+    </>
+  );
+
+  const isEdited = text.trim() !== initialText.trim();
+  return { form, requestClose: isEdited ? () => setIsLeaving(true) : onClose };
+}
+
+export function PromptDialog({ title, ...options }: PromptOptions & { title: string }): ReactNode {
+  const { form, requestClose } = usePrompt(options);
+  return (
+    <Dialog title={title} onClose={requestClose}>
+      {form}
+    </Dialog>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { typography, useColors, type ColorRole } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorRole;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  centered = false,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  // Left, not natural: a right-to-left title would otherwise drift away from its thumbnail.
+  const textAlign = centered ? 'center' : 'left';
+  return (
+    <NativeText
+      {...props}
+      style={[typography[variant], { color: colors[color], textAlign }, style]}
+    />
+  );
+}
