@@ -1,0 +1,21 @@
+import type { Spot } from '@/core/places/namesake';
+
+/** A place on its way from a source into the file. */
+export interface Entry extends Spot {
+  name: string;
+  aliases: string[];
+  /** Such as "TX" or "PRT", which qualify other places. */
+  codes?: string[];
+  /** ISO 3166-1 alpha-2. */
+  countryCode?: string;
+  /** GeoNames' code for the first-level region, such as "PT.14". */
+  regionCode?: string;
+  city?: Entry;
+  /** Whether "Surprise me" may choose it. */
+  highlight?: boolean;
+}
+
+/** Ten points for each tenfold, which sets the scale for everything else that adds to fame. */
+export function fameOfPopulation(population: number): number {
+  return 10 * Math.log10(Math.max(population, 300));
+}

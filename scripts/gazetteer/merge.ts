@@ -1,0 +1,44 @@
+import { distanceKm } from '@/core/geo';
+import { isArea } from '@/core/places/kinds';
+import { keyOf } from '@/core/places/words';
+
+import type { Entry } from './entry';
+import { groupBy } from './group-by';
+
+const SAME_POINT_KM = 3;
+const SAME_SIZE_RATIO = 3;
+
+function coincide(a: Entry, b: Entry): boolean {
+  if (isArea(a.kind) !== isArea(b.kind)) return false;
+  if (!isArea(a.kind)) return distanceKm(a, b) <= SAME_POINT_KM;
+  const larger = Math.max(a.reachKm, b.reachKm);
+  return distanceKm(a, b) <= larger && larger <= SAME_SIZE_RATIO * Math.min(a.reachKm, b.reachKm);
+}
+
+/** Adds places from another source. One that is already known lends its names and fame instead. */
+export function merge(known: Entry[], additions: Entry[]): Entry[] {
+  // A town's other names include those of sights in it, which are places of their own.
+  const namesOf = (entry: Entry): string[] =>
+    isArea(entry.kind) ? [entry.name, ...entry.aliases] : [entry.name];
+  const byKey = groupBy(
+    known.flatMap((entry) => namesOf(entry).map((name) => ({ name, entry }))),
+    ({ name }) => keyOf(name),
+  );
+
+  const merged = [...known];
+  for (const addition of additions) {
+    const twin = namesOf(addition)
+      .flatMap((name) => byKey.get(keyOf(name)) ?? [])
+      .find(({ entry }) => coincide(entry, addition))?.entry;
+    if (twin) absorb(twin, addition);
+    else merged.push(addition);
+  }
+  return merged;
+}
+
+function absorb(kept: Entry, twin: Entry): void {
+  kept.aliases.push(twin.name, ...twin.aliases);
+  kept.fame = Math.max(kept.fame, twin.fame);
+  kept.highlight ||= twin.highlight;
+  if (kept.kind === 'area') kept.kind = twin.kind;
+}

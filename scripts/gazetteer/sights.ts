@@ -1,0 +1,22 @@
+import type { Entry } from './entry';
+import { type Landmark, readLandmarks } from './landmarks';
+
+const FAME: Record<Landmark['fame'], number> = { 1: 96, 2: 82, 3: 68 };
+
+/** How close a tap must be to take a single sight's name. */
+const REACH_KM: Record<Landmark['fame'], number> = { 1: 0.4, 2: 0.3, 3: 0.2 };
+
+/** The landmark lists, on the scale of every other place. */
+export function readSights(): Entry[] {
+  return readLandmarks().map(({ name, aliases, country, lat, lng, fame, radiusKm }) => ({
+    name,
+    aliases,
+    kind: radiusKm ? 'area' : 'landmark',
+    lat,
+    lng,
+    reachKm: radiusKm ?? REACH_KM[fame],
+    fame: FAME[fame],
+    countryCode: country,
+    highlight: fame === 1,
+  }));
+}

@@ -1,0 +1,50 @@
+import { fold } from './fold';
+
+const ABBREVIATIONS = new Map([
+  ['st', 'saint'],
+  ['sankt', 'saint'],
+  ['ste', 'sainte'],
+  ['mt', 'mount'],
+  ['mtn', 'mountain'],
+  ['mts', 'mountains'],
+  ['ft', 'fort'],
+]);
+
+const FILLERS = new Set(
+  'the of and in at on near a al am d da das de del della der des di do dos du el l la le les'.split(
+    ' ',
+  ),
+);
+
+const GENERIC_WORDS = new Set(
+  [
+    'city town village old downtown center centre district borough county state province region',
+    'prefecture island islands isle beach bay coast lake river falls waterfall valley desert',
+    'mount mountain mountains peak volcano glacier cave caves national park np garden gardens',
+    'trail hike museum gallery temple shrine church cathedral basilica mosque monastery castle',
+    'palace fort tower bridge building statue monument ruins square street market stadium',
+  ].flatMap((line) => line.split(' ')),
+);
+
+export function wordsOf(text: string): string[] {
+  return fold(text).split(' ').filter(Boolean);
+}
+
+export function spellOut(word: string): string {
+  return ABBREVIATIONS.get(word) ?? word;
+}
+
+/** What the gazetteer files a name under. */
+export function keyOf(name: string): string {
+  return wordsOf(name).map(spellOut).join(' ');
+}
+
+/** An article or preposition, which people add and leave out freely. */
+export function isFiller(word: string): boolean {
+  return FILLERS.has(word);
+}
+
+/** Whether a word tells which place is meant, and not only what sort of place it is. */
+export function isDistinctive(word: string): boolean {
+  return !isFiller(word) && !GENERIC_WORDS.has(spellOut(word));
+}
