@@ -1,0 +1,104 @@
+import { isFresh, LIFETIME_MS, type Clock } from '@/core/freshness';
+import { distanceKm, MAX_SEARCH_RADIUS_KM, type Circle } from '@/core/geo';
+import { mismatch } from '@/core/search/circles';
+import type { Answer } from '@/core/search/request';
+import type { SqlValue } from '@/ports/sql';
+
+import { keepNewest, type CacheFile } from './cache-file';
+
+const MAX_ANSWERS = 2000;
+/** Bounds the work of a pan, however much has been searched under it. */
+const MAX_ANSWERS_IN_VIEW = 24;
+/** Circles are indexed by size, so that a lookup reads only the latitudes each size reaches from. */
+const SIZES_KM = [4, 16, 64, 256, MAX_SEARCH_RADIUS_KM];
+
+const NEAR = `
+  SELECT entry.* FROM json_each('[${SIZES_KM.join()}]') size CROSS JOIN ApiCacheEntry entry
+  WHERE scope = ? AND sizeKm = size.value
+    AND lat BETWEEN ? - (? + size.value) / 111.0 AND ? + (? + size.value) / 111.0`;
+
+interface Row extends Pick<Answer, 'key' | 'scope' | 'createdAt'>, Circle {
+  sizeKm: number | null;
+  body: string;
+}
+
+export interface CachedAnswers {
+  get: (key: string) => Promise<Answer | null>;
+  /** Answers whose circles touch this one, the best fitting first. */
+  near: (scope: string, circle: Circle) => Promise<Answer[]>;
+  put: (answer: Answer) => Promise<void>;
+  forget: () => void;
+}
+
+function toRow({ key, scope, circle, createdAt, videoIds, nextPageToken }: Answer): Row {
+  const { lat, lng, radiusKm } = circle ?? { lat: 0, lng: 0, radiusKm: 0 };
+  const sizeKm = SIZES_KM.find((size) => circle && radiusKm <= size) ?? null;
+  const body = JSON.stringify({ videoIds, nextPageToken });
+  return { key, scope, lat, lng, radiusKm, sizeKm, createdAt, body };
+}
+
+function toAnswer({ key, scope, lat, lng, radiusKm, sizeKm, createdAt, body }: Row): Answer {
+  const circle = sizeKm === null ? null : { lat, lng, radiusKm };
+  return { key, scope, circle, createdAt, ...JSON.parse(body) };
+}
+
+export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers {
+  /** What a full disk wouldn't take. Searches are too scarce to spend twice. */
+  let unsaved: Row[] = [];
+
+  async function read(
+    sql: string,
+    params: SqlValue[],
+    choose: (rows: Row[]) => Row[],
+  ): Promise<Answer[]> {
+    const answersAmong = (stored: Row[]): Answer[] => {
+      const rows = new Map([...stored, ...unsaved].map((row) => [row.key, row])).values();
+      const fresh = [...rows].filter((row) => isFresh(row.createdAt, LIFETIME_MS.response, now()));
+      return choose(fresh).map(toAnswer);
+    };
+    const answers = await file.attempt((db) => db.query<Row>(sql, params).then(answersAmong));
+    return answers ?? answersAmong([]);
+  }
+
+  return {
+    async get(key) {
+      const sql = 'SELECT * FROM ApiCacheEntry WHERE key = ?';
+      const [answer] = await read(sql, [key], (rows) => rows.filter((row) => row.key === key));
+      return answer ?? null;
+    },
+
+    near(scope, circle) {
+      const { lat, radiusKm } = circle;
+      return read(NEAR, [scope, lat, radiusKm, lat, radiusKm], (rows) =>
+        rows
+          .filter((row) => row.scope === scope && row.sizeKm !== null)
+          .filter((row) => distanceKm(row, circle) < row.radiusKm + radiusKm)
+          .map((row) => ({ row, misfit: mismatch(row, circle) }))
+          .sort((a, b) => a.misfit - b.misfit)
+          .slice(0, MAX_ANSWERS_IN_VIEW)
+          .map(({ row }) => row),
+      );
+    },
+
+    async put(answer) {
+      const row = toRow(answer);
+      const saved = await file.attempt((db) =>
+        db.write(async (query) => {
+          const columns = Object.keys(row);
+          await query(
+            `REPLACE INTO ApiCacheEntry (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+            Object.values(row),
+          );
+          await keepNewest(query, 'ApiCacheEntry', MAX_ANSWERS);
+          return true;
+        }),
+      );
+      const others = unsaved.filter(({ key }) => key !== row.key);
+      unsaved = saved ? others : [...others, row].slice(-MAX_ANSWERS_IN_VIEW);
+    },
+
+    forget() {
+      unsaved = [];
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { isFresh, LIFETIME_MS, type Clock } from '@/core/freshness';
+import { answersOf, coversView, leadingAnswers, type Known } from '@/core/search/known';
+import { fullQuestions, panQuestion } from '@/core/search/question';
+import type { Allowance } from '@/core/search/results';
+import type { Target } from '@/core/search/subject';
+import { failureOf, type YouTubeFailure } from '@/core/youtube-failure';
+import type { YouTubeClient } from '@/data/youtube/client';
+
+import type { SearchCache } from './cache';
+import { readKnown } from './read-known';
+import { createSearcher } from './searcher';
+
+export interface Inquiry {
+  target: Target;
+  allowance: Allowance;
+  /** False once a later inquiry has taken over. From then on this one starts no call. */
+  isLatest: () => boolean;
+  /** Called with what is known before each wait for the network, and once more at the end. */
+  report: (progress: { known: Known; loading: boolean; failure: YouTubeFailure | null }) => void;
+}
+
+async function firstFailure(calls: Promise<void>[]): Promise<YouTubeFailure | null> {
+  const failed = (await Promise.allSettled(calls)).find((call) => call.status === 'rejected');
+  return failed ? (failureOf(failed.reason) ?? 'badResponse') : null;
+}
+
+/** Gives the function that answers from the cache, decides what to spend, and answers again. */
+export function createInquirer(
+  youtube: YouTubeClient,
+  cache: SearchCache,
+  now: Clock,
+): (inquiry: Inquiry) => Promise<void> {
+  const searcher = createSearcher(youtube, cache, now);
+
+  return async ({ target, allowance, isLatest, report }) => {
+    const { filters, circle, view } = target;
+    let known = await readKnown(cache, target);
+
+    async function waitFor(start: () => Promise<void>[]): Promise<YouTubeFailure | null> {
+      const calls = isLatest() ? start() : [];
+      if (calls.length === 0) return null;
+      report({ known, loading: true, failure: null });
+      const failure = await firstFailure(calls);
+      if (isLatest()) known = await readKnown(cache, target);
+      return failure;
+    }
+
+    async function searchIfUncovered(): Promise<YouTubeFailure | null> {
+      const question = panQuestion(filters);
+      if (!question || !view || !circle || coversView(known, view)) return null;
+      const underWay = searcher.underWayNear(circle);
+      if (underWay.length > 0) {
+        const failure = await waitFor(() => underWay);
+        if (failure || coversView(known, view)) return failure;
+      }
+      const pause = await cache.pause.get();
+      return pause ? pause.failure : waitFor(() => [searcher.search({ question, circle })]);
+    }
+
+    const spend: Record<Allowance, () => Promise<YouTubeFailure | null>> = {
+      nothing: async () => null,
+      ifUncovered: searchIfUncovered,
+      everyTopic: () =>
+        waitFor(() =>
+          fullQuestions(filters).map((question) => searcher.search({ question, circle })),
+        ),
+      // A page that came without its details is completed before another is asked for.
+      nextPage: () =>
+        waitFor(() =>
+          leadingAnswers(known)
+            .filter((answer) => answer.nextPageToken && known.missingIds.length === 0)
+            .map(searcher.nextPage),
+        ),
+    };
+
+    let failure = await spend[allowance]();
+    if (known.missingIds.length > 0) {
+      failure ??= await waitFor(() => [searcher.fetchDetails(known.missingIds)]);
+    }
+    if (!isLatest()) return;
+    report({ known, loading: false, failure });
+
+    // The list doesn't wait to hear whether its streams are still live, and stands if that fails.
+    const doubtful = answersOf(known)
+      .flatMap((answer) => answer.videos)
+      .filter((video) => video.isLive && !isFresh(video.fetchedAt, LIFETIME_MS.liveStatus, now()))
+      .map((video) => video.videoId);
+    if (doubtful.length === 0 || (await firstFailure([searcher.fetchDetails(doubtful)]))) return;
+    known = await readKnown(cache, target);
+    if (isLatest()) report({ known, loading: false, failure });
+  };
+}
