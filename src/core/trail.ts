@@ -77,3 +77,13 @@ export function toItemDraft(
 export function toTrailDraft({ name, items }: TrailWithItems): TrailDraft {
   return { name, items: items.map(toItemDraft) };
 }
+
+/** Keeps the first of each. */
+export function withoutDuplicates<T extends ItemDraft>(drafts: readonly T[]): T[] {
+  const firsts = new Map<string, T>();
+  for (const draft of drafts) {
+    const key = `${draft.kind} ${refIdOf(draft)}`;
+    if (!firsts.has(key)) firsts.set(key, draft);
+  }
+  return [...firsts.values()];
+}

@@ -1,4 +1,4 @@
-import type { Migration } from './migrate';
+import type { Migration } from '@/data/migrate';
 
 /** The user's database. Once released, a migration never changes: add another. */
 export const USER_MIGRATIONS: readonly Migration[] = [
@@ -49,6 +49,9 @@ export const USER_MIGRATIONS: readonly Migration[] = [
       state TEXT NOT NULL CHECK (state IN ('available', 'ended', 'gone')),
       wasLive INTEGER NOT NULL DEFAULT 0,
       fetchedAt TEXT NOT NULL,
+      title TEXT AS (summary ->> 'title') STORED,
+      lat REAL AS (summary ->> 'lat') STORED,
+      lng REAL AS (summary ->> 'lng') STORED,
       summary TEXT,
       description TEXT
     )`,
