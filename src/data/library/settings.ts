@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 
 import { AppSettingsSchema, type AppSettings } from '@/core/settings';
+import type { Database } from '@/data/database';
 import type { Query } from '@/ports/sql';
-
-import type { Database } from './database';
 
 export interface SettingsStore {
   get: () => Promise<AppSettings>;

@@ -1,0 +1,45 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+
+import { useSettings } from '@/hooks/use-settings';
+import { useColors, useScheme } from '@/ui/theme';
+import { ToastHost } from '@/ui/toast';
+
+import { withBoundary } from './screen-boundary';
+import { Startup } from './startup';
+import { useUpkeep } from './use-upkeep';
+import { WelcomeScreen } from './welcome-screen';
+
+function Screens(): ReactNode {
+  useUpkeep();
+  return <Stack screenOptions={{ headerShown: false }} screenLayout={withBoundary} />;
+}
+
+/** No screen is mounted before the agreement, so nothing can be sent. A link waits in the router. */
+function Agreement({ children }: { children: ReactNode }): ReactNode {
+  return useSettings().agreed ? children : <WelcomeScreen />;
+}
+
+export function RootLayout(): ReactNode {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { ground, hairline } = useColors();
+  const theme = useMemo(
+    () => ({
+      ...base,
+      colors: { ...base.colors, background: ground, card: ground, border: hairline },
+    }),
+    [base, ground, hairline],
+  );
+  return (
+    <ThemeProvider value={theme}>
+      <StatusBar />
+      <Startup>
+        <Agreement>
+          <Screens />
+        </Agreement>
+      </Startup>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

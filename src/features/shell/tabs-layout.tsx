@@ -1,0 +1,51 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Clock from 'lucide-react-native/icons/clock';
+import MapIcon from 'lucide-react-native/icons/map';
+import Route from 'lucide-react-native/icons/route';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/ui/icon';
+import { useColors } from '@/ui/theme';
+
+import { withBoundary } from './screen-boundary';
+
+const TABS = [
+  { name: 'index', title: 'Map', icon: MapIcon },
+  { name: 'trails', title: 'Trails', icon: Route },
+  { name: 'recent', title: 'Recent', icon: Clock },
+  { name: 'settings', title: 'Settings', icon: Settings },
+];
+
+const TAB_BAR_HEIGHT = 56;
+
+export function TabsLayout(): ReactNode {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenLayout={withBoundary}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.quiet,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarIcon: ({ focused }) => (
+              <Icon of={icon} size={22} color={focused ? 'accent' : 'quiet'} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
