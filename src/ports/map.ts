@@ -1,8 +1,8 @@
 import type { ComponentType, ReactElement, Ref } from 'react';
 
 import type { LatLng } from '@/core/geo';
+import type { CardFrame } from '@/core/map/card-spots';
 import type { Insets } from '@/core/map/fit';
-import type { Point } from '@/core/map/mercator';
 import type { Scene } from '@/core/map/scene';
 import type { Camera } from '@/core/map/view';
 import type { ViewChange } from '@/core/map/view-tracker';
@@ -12,16 +12,15 @@ export type MapScheme = 'light' | 'dark';
 /** For each scheme, a basemap style's address or the style itself. */
 export type MapStyles = Record<MapScheme, string | object>;
 
+export const FLIGHT_MS = 900;
+
 export interface MapHandle {
   /** Flies there. It jumps when the duration is 0, or the user prefers reduced motion. */
   moveTo: (camera: Camera, durationMs?: number) => void;
 }
 
-export interface MapCard {
-  id: string;
-  position: LatLng;
-  /** The point of the element that sits on the position, from 0 to 1 on each axis. */
-  anchor: Point;
+export interface MapCard extends CardFrame {
+  /** Fills the frame's content box, which is the size of a card. */
   element: ReactElement;
 }
 

@@ -1,6 +1,6 @@
 import { wrapLongitude } from '@/core/geo';
 
-import { project, type Camera, type MapView, type Size } from './view';
+import { pointsApart, type Camera, type MapView, type Size } from './view';
 
 /** Why the view changed. The first view of a map comes as a `resize`. */
 export type MoveCause = 'user' | 'app' | 'resize';
@@ -18,10 +18,8 @@ export interface ViewTracker {
 }
 
 /** Map engines echo a camera back with rounding errors, which are no move. */
-function sameCamera(view: MapView, camera: Camera): boolean {
-  const { x, y } = project(view, camera);
-  const shift = Math.hypot(x - view.width / 2, y - view.height / 2);
-  return shift < 0.01 && Math.abs(view.zoom - camera.zoom) < 1e-5;
+function sameCamera(a: Camera, b: Camera): boolean {
+  return pointsApart(a, b, a.zoom) < 0.01 && Math.abs(a.zoom - b.zoom) < 1e-5;
 }
 
 /**

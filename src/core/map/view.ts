@@ -46,6 +46,12 @@ export function unproject(view: MapView, point: Point): LatLng {
   });
 }
 
+/** How far apart two positions are on screen at a zoom. */
+export function pointsApart(from: LatLng, to: LatLng, zoom: number): number {
+  const { x, y } = project({ lat: from.lat, lng: from.lng, zoom, width: 0, height: 0 }, to);
+  return Math.hypot(x, y);
+}
+
 export function viewContains(view: MapView, position: LatLng): boolean {
   const { x, y } = project(view, position);
   return x >= 0 && x <= view.width && y >= 0 && y <= view.height;

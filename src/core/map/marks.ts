@@ -1,0 +1,80 @@
+import type { FeatureCollection } from 'geojson';
+
+import type { LatLng } from '@/core/geo';
+
+import type { Group } from './clusters';
+import { collection, pointFeature } from './geojson';
+import type { Digit, MarkImage } from './mark-image';
+import type { Pin } from './pin';
+
+/** A Trail's item on the map. Its number is its row's, so unlocated rows leave gaps. */
+export interface Stop extends LatLng {
+  id: string;
+  number: number;
+}
+
+/** All that stands on the map in and around one view. */
+export interface Marks<S extends Stop = Stop> {
+  pins: readonly Group<Pin>[];
+  stops: readonly Group<S>[];
+  selectedPin?: Pin | null;
+  currentStop?: S | null;
+  /** The tapped or chosen place, and how far around it was searched. */
+  marker?: (LatLng & { radiusKm?: number }) | null;
+}
+
+/** Pins nearer than this, in points, become a cluster. Of stops, only the first is drawn. */
+export const GROUP_RADIUS = { pins: 44, stops: 14 };
+
+interface Sprite {
+  image: MarkImage;
+  scale: number;
+  /** To the right, in digit widths. */
+  shift: number;
+}
+
+const EMPHASIS = 1.2;
+
+const sprite = (image: MarkImage, scale = 1, shift = 0): Sprite => ({ image, scale, shift });
+
+function numeral(value: number, scale = 1): Sprite[] {
+  const digits = [...(value < 1000 ? String(value) : `${Math.floor(value / 1000)}k`)] as Digit[];
+  return digits.map((digit, at) => sprite(`digit-${digit}`, scale, at - (digits.length - 1) / 2));
+}
+
+function pinSprites({ category, saved, watched }: Pin, scale = 1): Sprite[] {
+  const sprites = [sprite(`pin-${category}`, scale)];
+  if (saved) sprites.push(sprite('saved', scale));
+  if (watched) sprites.push(sprite('watched', scale));
+  return sprites;
+}
+
+function groupSprites({ count, first }: Group<Pin>): Sprite[] {
+  if (count === 1) return pinSprites(first);
+  const scale = 1 + Math.min(Math.floor(Math.log10(count)), 2) / 8;
+  return [sprite('cluster', scale), ...numeral(count)];
+}
+
+function stopSprites({ number }: Stop, scale = 1): Sprite[] {
+  return [sprite('stop', scale), ...numeral(number, number < 100 ? scale : scale * 0.8)];
+}
+
+/** Later features are drawn over earlier ones. */
+export function markShapes(marks: Marks): FeatureCollection {
+  const { pins, stops, selectedPin, currentStop, marker } = marks;
+  const shapes = collection([]);
+  const draw = (position: LatLng, sprites: Sprite[]): void => {
+    shapes.features.push(...sprites.map((each) => pointFeature(position, each)));
+  };
+
+  // Under the pins: videos are often tagged at a town's own point, and their count must show.
+  if (marker) draw(marker, [sprite('marker')]);
+  for (const group of pins) draw(group, groupSprites(group));
+  const lastFirst = stops.map(({ first }) => first).sort((a, b) => b.number - a.number);
+  for (const stop of lastFirst) draw(stop, stopSprites(stop));
+  if (currentStop) draw(currentStop, [sprite('selected'), ...stopSprites(currentStop, EMPHASIS)]);
+  if (selectedPin) {
+    draw(selectedPin, [sprite('selected', EMPHASIS), ...pinSprites(selectedPin, EMPHASIS)]);
+  }
+  return shapes;
+}

@@ -1,0 +1,126 @@
+import {
+  CARD_ANCHORS,
+  cardBox,
+  cardRect,
+  overlapArea,
+  pinRect,
+  type CardFrame,
+  type Rect,
+} from './card-spots';
+import { NO_INSETS, type Insets } from './fit';
+import type { Marks } from './marks';
+import { clamp } from './mercator';
+import type { Pin } from './pin';
+import { project, viewContains, type MapView, type Size } from './view';
+
+/** Fits a 16:9 thumbnail over YouTube's minimum of 120 by 70, a title and a quiet line or two. */
+export const PIN_CARD_SIZE: Size = { width: 148, height: 156 };
+
+export interface PlacedCard extends CardFrame {
+  pin: Pin;
+  /** Where it was on screen when placed. */
+  rect: Rect;
+}
+
+export interface CardOptions {
+  insets?: Insets;
+  /** Whatever else floats on the map, in the map's own points. */
+  controls?: readonly Rect[];
+  cardSize?: Size;
+  /** The last answer. Its cards stay where they are for as long as they fit. */
+  previous?: readonly PlacedCard[];
+}
+
+interface Spot {
+  card: PlacedCard;
+  /** How much of it is off the free map, or on a control, another card or that card's pin. */
+  clash: number;
+  /** How much of other marks it hides. */
+  hidden: number;
+}
+
+const MAX_CARDS = 5;
+const MAX_SHARE_OF_MAP = 0.25;
+/** Keeps placing linear in the number of pins. */
+const MAX_CANDIDATES = 24;
+const SPACING = 8;
+
+function grow({ x, y, width, height }: Rect, by: number): Rect {
+  return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
+}
+
+function freeArea({ width, height }: Size, { top, right, bottom, left }: Insets): Rect {
+  const uncovered = { x: left, y: top, width: width - left - right, height: height - top - bottom };
+  return grow(uncovered, -SPACING);
+}
+
+function totalOverlap(rect: Rect, others: readonly Rect[]): number {
+  return others.reduce((sum, other) => sum + overlapArea(rect, other), 0);
+}
+
+function leastHarmful(spots: Spot[]): Spot | undefined {
+  return spots.sort((a, b) => a.clash - b.clash || a.hidden - b.hidden)[0];
+}
+
+/**
+ * The selected pin's card always opens. A few lone pins, the most viewed first, get theirs where it
+ * covers nothing. On a map too crowded for that, one card may still cover other pins.
+ */
+export function placeCards(marks: Marks, view: MapView, options: CardOptions = {}): PlacedCard[] {
+  const { insets = NO_INSETS, controls = [], cardSize = PIN_CARD_SIZE, previous = [] } = options;
+  const { pins, stops, marker, selectedPin } = marks;
+  const free = freeArea(view, insets);
+  const cardArea = Math.round(cardSize.width * cardSize.height);
+  const room = Math.floor((free.width * free.height * MAX_SHARE_OF_MAP) / cardArea);
+  const formerAnchors = new Map(previous.map(({ id, anchor }) => [id, anchor]));
+  const markRects = [...pins, ...stops].map((mark) => pinRect(project(view, mark)));
+  const taken = [...controls];
+  // The marker stands on its point, where a pin is centred on its own.
+  if (marker) taken.push(grow(pinRect(project(view, marker)), 20));
+
+  function spotsFor(pin: Pin): Spot[] {
+    const { id, lat, lng } = pin;
+    const point = project(view, pin);
+    const former = formerAnchors.get(id);
+    return (former ? [former, ...CARD_ANCHORS] : CARD_ANCHORS).map((anchor) => {
+      const rect = cardRect(point, anchor, cardSize);
+      return {
+        card: { id, pin, position: { lat, lng }, anchor, box: cardBox(anchor, cardSize), rect },
+        clash: cardArea - overlapArea(rect, free) + totalOverlap(rect, taken),
+        hidden: totalOverlap(rect, markRects),
+      };
+    });
+  }
+
+  const cards: PlacedCard[] = [];
+  function take(spot: Spot | undefined): void {
+    if (!spot) return;
+    cards.push(spot.card);
+    taken.push(grow(spot.card.rect, SPACING), pinRect(project(view, spot.card.pin)));
+  }
+
+  function isInSight(pin: Pin): boolean {
+    const rect = pinRect(project(view, pin));
+    const covers = [...controls, ...cards.map((card) => card.rect)];
+    return overlapArea(rect, free) > 0 && totalOverlap(rect, covers) === 0;
+  }
+
+  if (selectedPin && viewContains(view, selectedPin)) take(leastHarmful(spotsFor(selectedPin)));
+
+  const hadCard = ({ id }: Pin): number => Number(formerAnchors.has(id));
+  const views = ({ video }: Pin): number => video.viewCount ?? 0;
+  const candidates = pins
+    .filter(({ count, first }) => count === 1 && first.id !== selectedPin?.id && isInSight(first))
+    .map(({ first }) => first)
+    .sort((a, b) => hadCard(b) - hadCard(a) || views(b) - views(a))
+    .slice(0, MAX_CANDIDATES);
+
+  for (const pin of candidates) {
+    if (cards.length >= clamp(room, 1, MAX_CARDS)) break;
+    take(spotsFor(pin).find(({ clash, hidden }) => clash === 0 && hidden === 0));
+  }
+  if (cards.length === 0) {
+    take(leastHarmful(candidates.flatMap(spotsFor).filter(({ clash }) => clash === 0)));
+  }
+  return cards;
+}
