@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { NO_INSETS } from '@/core/map/fit';
+import type { Size } from '@/core/map/view';
+import type { MapProps } from '@/ports/map';
+import { MAP_COLORS } from '@/ui/map-colors';
+
+interface MapFrameProps extends Pick<MapProps, 'scheme' | 'insets'> {
+  /** Why there is no map, and what to do about it. */
+  notice: string | null;
+  onSize: (size: Size) => void;
+  children: ReactNode;
+}
+
+/** The ground under a map. It has a size even with no map on it, so the lists still work. */
+export function MapFrame({
+  scheme,
+  insets = NO_INSETS,
+  notice,
+  onSize,
+  children,
+}: MapFrameProps): ReactElement {
+  const { land, ink } = MAP_COLORS[scheme];
+  return (
+    <View
+      style={[styles.frame, { backgroundColor: land }]}
+      onLayout={({ nativeEvent: { layout } }) =>
+        onSize({ width: layout.width, height: layout.height })
+      }
+    >
+      {children}
+      {notice !== null && (
+        <View style={[styles.notice, insets]}>
+          <Text role="alert" style={[styles.words, { color: ink }]}>
+            {notice}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  notice: { position: 'absolute', alignItems: 'center', justifyContent: 'center', padding: 24 },
+  words: { maxWidth: 360, fontSize: 16, lineHeight: 22, textAlign: 'center' },
+});

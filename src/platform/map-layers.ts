@@ -1,0 +1,80 @@
+import type {
+  FillLayerSpecification,
+  LineLayerSpecification,
+  StyleSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
+
+import { DIGIT_WIDTH, MARK_PIXEL_RATIO } from '@/core/map/mark-image';
+import type { SceneSource } from '@/core/map/scene';
+import type { MapScheme } from '@/ports/map';
+import { MAP_COLORS } from '@/ui/map-colors';
+
+export type SceneLayer = { source: SceneSource } & (
+  FillLayerSpecification | LineLayerSpecification | SymbolLayerSpecification
+);
+
+export const MARKS_LAYER = 'scene-marks';
+
+const DIGIT_PIXELS = DIGIT_WIDTH * MARK_PIXEL_RATIO;
+
+/** How a scene is drawn, from the bottom up, in the style language that both engines share. */
+export function sceneLayers(scheme: MapScheme): SceneLayer[] {
+  const { accent, casing } = MAP_COLORS[scheme];
+  return [
+    {
+      id: 'scene-area-fill',
+      type: 'fill',
+      source: 'area',
+      paint: { 'fill-color': accent, 'fill-opacity': 0.07 },
+    },
+    {
+      id: 'scene-area-edge',
+      type: 'line',
+      source: 'area',
+      paint: { 'line-color': accent, 'line-width': 1.5, 'line-opacity': 0.8 },
+    },
+    {
+      id: 'scene-trail-casing',
+      type: 'line',
+      source: 'trails',
+      layout: { 'line-join': 'round' },
+      paint: { 'line-color': casing, 'line-width': 6, 'line-opacity': 0.7 },
+    },
+    {
+      id: 'scene-trail',
+      type: 'line',
+      source: 'trails',
+      layout: { 'line-join': 'round' },
+      paint: { 'line-color': accent, 'line-width': 3, 'line-dasharray': [2.2, 1.4] },
+    },
+    {
+      id: MARKS_LAYER,
+      type: 'symbol',
+      source: 'marks',
+      layout: {
+        'icon-image': ['get', 'image'],
+        'icon-size': ['/', ['get', 'scale'], MARK_PIXEL_RATIO],
+        // Expressions can't build an array from a number, but they can interpolate between two.
+        'icon-offset': [
+          'interpolate',
+          ['linear'],
+          ['get', 'shift'],
+          -2,
+          ['literal', [-2 * DIGIT_PIXELS, 0]],
+          2,
+          ['literal', [2 * DIGIT_PIXELS, 0]],
+        ],
+        'icon-allow-overlap': true,
+        'icon-padding': 0,
+        'symbol-z-order': 'source',
+      },
+    },
+  ];
+}
+
+/** Layers wait for a style, so this one carries the pins when the real one can't be had. */
+export function plainStyle(scheme: MapScheme): StyleSpecification {
+  const paint = { 'background-color': MAP_COLORS[scheme].land };
+  return { version: 8, sources: {}, layers: [{ id: 'plain', type: 'background', paint }] };
+}

@@ -1,0 +1,30 @@
+import type { MarkImage } from '@/core/map/mark-image';
+
+/** Drawn by `scripts/draw-assets.ts`. */
+export const MARK_IMAGES: Record<MarkImage, number> = {
+  cluster: require('@assets/marks/cluster.png'),
+  'digit-0': require('@assets/marks/digit-0.png'),
+  'digit-1': require('@assets/marks/digit-1.png'),
+  'digit-2': require('@assets/marks/digit-2.png'),
+  'digit-3': require('@assets/marks/digit-3.png'),
+  'digit-4': require('@assets/marks/digit-4.png'),
+  'digit-5': require('@assets/marks/digit-5.png'),
+  'digit-6': require('@assets/marks/digit-6.png'),
+  'digit-7': require('@assets/marks/digit-7.png'),
+  'digit-8': require('@assets/marks/digit-8.png'),
+  'digit-9': require('@assets/marks/digit-9.png'),
+  'digit-k': require('@assets/marks/digit-k.png'),
+  marker: require('@assets/marks/marker.png'),
+  'pin-events': require('@assets/marks/pin-events.png'),
+  'pin-food': require('@assets/marks/pin-food.png'),
+  'pin-live': require('@assets/marks/pin-live.png'),
+  'pin-music': require('@assets/marks/pin-music.png'),
+  'pin-nature': require('@assets/marks/pin-nature.png'),
+  'pin-sports': require('@assets/marks/pin-sports.png'),
+  'pin-travel': require('@assets/marks/pin-travel.png'),
+  'pin-video': require('@assets/marks/pin-video.png'),
+  saved: require('@assets/marks/saved.png'),
+  selected: require('@assets/marks/selected.png'),
+  stop: require('@assets/marks/stop.png'),
+  watched: require('@assets/marks/watched.png'),
+};

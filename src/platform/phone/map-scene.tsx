@@ -1,0 +1,50 @@
+import { FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import type { FeatureCollection } from 'geojson';
+import { memo, type JSXElementConstructor, type ReactElement } from 'react';
+
+import type { SceneSource } from '@/core/map/scene';
+import { sceneLayers, type SceneLayer } from '@/platform/map-layers';
+import type { MapScheme } from '@/ports/map';
+
+const LAYER_COMPONENTS: Record<
+  SceneLayer['type'],
+  JSXElementConstructor<{ id: string; style: object }>
+> = {
+  fill: FillLayer,
+  line: LineLayer,
+  symbol: SymbolLayer,
+};
+
+/** Mapbox's components take layout and paint together, with `line-width` as `lineWidth`. */
+function layerStyle({ layout, paint }: SceneLayer): object {
+  return Object.fromEntries(
+    Object.entries({ ...layout, ...paint }).map(([name, value]) => [
+      name.replace(/-(.)/g, (_, letter: string) => letter.toUpperCase()),
+      value,
+    ]),
+  );
+}
+
+interface SourceLayersProps {
+  source: SceneSource;
+  shape: FeatureCollection;
+  scheme: MapScheme;
+}
+
+/** Memoised, since a source serialises its whole shape on every render. */
+export const SourceLayers = memo(function SourceLayers({
+  source,
+  shape,
+  scheme,
+}: SourceLayersProps): ReactElement {
+  const layers = sceneLayers(scheme).filter((layer) => layer.source === source);
+  return (
+    <ShapeSource id={source} shape={shape}>
+      {/* A source hands its id only to its direct children. */}
+      {layers.map((layer) => {
+        const Layer = LAYER_COMPONENTS[layer.type];
+        return <Layer key={layer.id} id={layer.id} style={layerStyle(layer)} />;
+      })}
+    </ShapeSource>
+  );
+});
