@@ -1,4 +1,4 @@
-import { parseInput, parsePlaylistInput } from './parse-input';
+import { parseAddress, parseInput, parsePlaylistInput } from './parse-input';
 
 const SITE = 'https://trails.example';
 const ID = 'dQw4w9WgXc_';
@@ -249,6 +249,13 @@ describe('our own links', () => {
     'ftp://host',
   ])('does not recognise %s', (link) => {
     expect(parse(link)).toEqual({ kind: 'refusal', message: 'Link not recognised' });
+    expect(parseAddress(link, SITE)).toEqual(parse(link));
+  });
+
+  test('keeps the last mark of an address that was opened', () => {
+    expect(parseAddress('app://place?lat=1&lng=2&name=Main St.', SITE)).toEqual(
+      placeAt(1, 2, 'Main St.'),
+    );
   });
 
   test.each([64_001, 5_000_000])('refuses a link of %i characters by its length', (length) => {

@@ -6,7 +6,7 @@ import { readCoordinates } from './coordinates';
 import { findLinks } from './find-links';
 import { LINK_TOO_LONG, MAX_LINK_LENGTH } from './limits';
 import { readMapLink } from './map-link';
-import { notRecognised } from './not-recognised';
+import { LINK_NOT_RECOGNISED, notRecognised } from './not-recognised';
 import { readOwnLink } from './read-link';
 import { readYouTubeLink, type YouTubeDestination } from './youtube-link';
 
@@ -31,7 +31,7 @@ const MAX_LINKS_TRIED = 20;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 /**
- * Reads whatever was typed, pasted, shared or opened, and never throws. `webUrl` is where the web
+ * Reads whatever was typed, pasted or shared, and never throws. `webUrl` is where the web
  * build lives, without which its `/video/…` can't be told from another site's.
  */
 export function parseInput(input: string, webUrl: string | null): ParsedInput {
@@ -46,6 +46,12 @@ export function parseInput(input: string, webUrl: string | null): ParsedInput {
     if (text.includes('://')) throw notRecognised();
     return { kind: 'text', text };
   });
+}
+
+/** For an address that was opened, not pasted: every character is its own, a last full stop too. */
+export function parseAddress(address: string, webUrl: string | null): ParsedInput {
+  const parsed = orRefusal(() => readLink(address, webUrl));
+  return parsed ?? { kind: 'refusal', message: LINK_NOT_RECOGNISED };
 }
 
 /**

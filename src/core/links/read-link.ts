@@ -27,12 +27,7 @@ export function readOwnLink(url: URL, webUrl: string | null): Destination | null
 
 function ownPath(url: URL, webUrl: string | null): string | null {
   if (url.protocol === 'app:') return `${url.host}/${url.pathname}`;
-  if (!webUrl) return null;
-  const site = new URL(webUrl);
-  const root = site.pathname.replace(/\/*$/, '/');
-  const isOurs =
-    url.host.toLowerCase() === site.host.toLowerCase() && url.pathname.startsWith(root);
-  return isOurs ? url.pathname.slice(root.length) : null;
+  return webUrl && url.host.toLowerCase() === new URL(webUrl).host ? url.pathname : null;
 }
 
 function readPlace(query: URLSearchParams): Destination {

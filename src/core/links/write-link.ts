@@ -13,7 +13,7 @@ export function appLink(destination: Destination): string {
 
 /** The link for someone without the app: our own site's, or else a public one where there is any. */
 export function webLink(destination: Destination, webUrl: string | null): string | null {
-  if (webUrl) return `${webUrl.replace(/\/+$/, '')}${linkPath(destination)}`;
+  if (webUrl) return `${webUrl}${linkPath(destination)}`;
   switch (destination.kind) {
     case 'place': {
       const [lat, lng] = [destination.place.lat, destination.place.lng].map(degrees);
