@@ -5,6 +5,8 @@ import { useMemo, type ReactNode } from 'react';
 import { useSettings } from '@/hooks/use-settings';
 import { useColors, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
+import { CopyByHandProvider } from '@/widgets/copy-by-hand';
+import { OpenInAppBar } from '@/widgets/open-in-app-bar';
 
 import { withBoundary } from './screen-boundary';
 import { Startup } from './startup';
@@ -34,9 +36,12 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={theme}>
       <StatusBar />
+      <OpenInAppBar />
       <Startup>
         <Agreement>
-          <Screens />
+          <CopyByHandProvider>
+            <Screens />
+          </CopyByHandProvider>
         </Agreement>
       </Startup>
       <ToastHost />

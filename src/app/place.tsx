@@ -1,0 +1,1 @@
+export { PlaceLinkScreen as default } from '@/features/links/place-link-screen';
