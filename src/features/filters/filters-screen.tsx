@@ -1,0 +1,133 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { MAX_KEYWORD_LENGTH } from '@/core/filters';
+import { useServices } from '@/hooks/services';
+import { useSettings } from '@/hooks/use-settings';
+import { Button } from '@/ui/button';
+import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { goBack } from '@/ui/go-back';
+import { Screen } from '@/ui/screen';
+import { TextField } from '@/ui/text-field';
+import { space, themedStyles } from '@/ui/theme';
+import { showToast, showWriteFailure } from '@/ui/toast';
+
+import { CategoryChips, ChoiceChips } from './chip-groups';
+import { LENGTHS, ORDERS, SAFE_SEARCH_LEVELS, UPLOAD_TIMES } from './choices';
+import { LanguageField } from './language-field';
+import { RadiusField } from './radius-field';
+import { useFilterForm, type FilterForm } from './use-filter-form';
+
+function Fields({ values, set, problems }: FilterForm): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      <CategoryChips value={values.categories} onChange={set('categories')} />
+      <TextField
+        label="Keyword"
+        placeholder="Walking tour, sunset, tram…"
+        maxLength={MAX_KEYWORD_LENGTH}
+        enterKeyHint="done"
+        value={values.keyword}
+        onChangeText={set('keyword')}
+      />
+      <RadiusField value={values.radiusKm} onChange={set('radiusKm')} />
+      <ChoiceChips label="Sort by" choices={ORDERS} value={values.order} onChange={set('order')} />
+      <ChoiceChips
+        label="Uploaded"
+        choices={UPLOAD_TIMES}
+        value={values.uploaded}
+        onChange={set('uploaded')}
+      />
+      {values.uploaded === 'range' && (
+        <View style={styles.dates}>
+          {(['from', 'to'] as const).map((end) => (
+            <View key={end} style={styles.half}>
+              <TextField
+                label={end === 'from' ? 'From' : 'To'}
+                placeholder="YYYY-MM-DD"
+                keyboardType="numbers-and-punctuation"
+                value={values[end]}
+                error={problems[end]}
+                onChangeText={set(end)}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      <ChoiceChips
+        label="Length"
+        choices={LENGTHS}
+        value={values.length}
+        onChange={set('length')}
+      />
+      <LanguageField value={values.language} onChange={set('language')} />
+      <ChoiceChips
+        label="Safe search"
+        choices={SAFE_SEARCH_LEVELS}
+        value={values.safeSearch}
+        onChange={set('safeSearch')}
+      />
+    </ScrollView>
+  );
+}
+
+export function FiltersScreen(): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { settings } = useServices();
+  const form = useFilterForm(useSettings().filters);
+  const isApplying = useRef(false);
+  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(form.isChanged, ({ data }) =>
+    isApplying.current ? navigation.dispatch(data.action) : setHeldExit(data.action),
+  );
+
+  function apply(): void {
+    const filters = form.submit();
+    if (!filters) return showToast('Check the dates under Uploaded.');
+    if (isApplying.current) return;
+    isApplying.current = true;
+    settings.update({ filters }).then(goBack, (error) => {
+      isApplying.current = false;
+      showWriteFailure(error);
+    });
+  }
+
+  return (
+    <Screen title="Filters">
+      <Fields {...form} />
+      <View style={styles.footer}>
+        <Button label="Reset" onPress={form.reset} style={styles.half} />
+        <Button label="Apply" kind="primary" onPress={apply} style={styles.main} />
+      </View>
+      {heldExit && (
+        <ConfirmDialog
+          title="Discard these changes?"
+          message="The filters haven’t been applied yet."
+          confirmLabel="Discard"
+          onConfirm={() => navigation.dispatch(heldExit)}
+          onClose={() => setHeldExit(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fields: { gap: space.xl, padding: space.lg, paddingTop: space.sm },
+  dates: { flexDirection: 'row', gap: space.md },
+  half: { flex: 1 },
+  main: { flex: 2 },
+  footer: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+}));
