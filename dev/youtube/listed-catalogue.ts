@@ -43,8 +43,8 @@ function toVideo({ lat, lng, ...spec }: VideoSpec): Video {
 
 /** A catalogue of exactly these videos, ranked in the order given. */
 export function createListedCatalogue(
-  videoSpecs: readonly VideoSpec[],
-  playlistSpecs: readonly PlaylistSpec[],
+  videoSpecs: readonly VideoSpec[] = [],
+  playlistSpecs: readonly PlaylistSpec[] = [],
 ): Catalogue {
   const videos = videoSpecs.map(toVideo);
   const byId = new Map(videos.map((video) => [video.id, video]));

@@ -1,3 +1,5 @@
+import { toDigits } from './digits';
+
 /** FNV-1a. */
 export function hash(text: string): number {
   let value = 0x811c9dc5;
@@ -32,12 +34,10 @@ export function createRandom(seed: string): Random {
   };
 }
 
-export const ID_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
-
 /** Text that looks like one of YouTube's ids or etags. */
 export function opaqueText(seed: string, length: number): string {
   const random = createRandom(seed);
   let text = '';
-  while (text.length < length) text += ID_CHARACTERS.charAt(random.integer(0, 63));
+  while (text.length < length) text += toDigits(random.integer(0, 63), 1);
   return text;
 }

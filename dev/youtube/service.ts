@@ -5,9 +5,11 @@ import type { Clock } from '@/core/freshness';
 import { answer, type ResourceName } from './api/answer';
 import { ApiError, ERRORS } from './api/errors';
 import type { World } from './api/resource';
+import { withCamRestarts } from './cam-restarts';
 import { withEdits, type Edits } from './edits';
 import { createInterceptions, type Interceptions, type LoggedRequest } from './interceptions';
 import { createListedCatalogue, type PlaylistSpec, type VideoSpec } from './listed-catalogue';
+import { createSampleCatalogue } from './sample/catalogue';
 import { readRequest, reply, stalledResponse, whenAborted } from './wire';
 
 /** How the service is doing. Each lasts until it is set again. */
@@ -40,6 +42,8 @@ export interface YouTubeStandIn extends Edits, Interceptions {
   requests: LoggedRequest[];
   requestsTo: (resource: ResourceName) => LoggedRequest[];
   set: (conditions: Partial<Conditions>) => void;
+  /** Ends every live stream, and starts each again under a new id. */
+  restartAllStreams: () => void;
 }
 
 const USUAL: Conditions = {
@@ -64,7 +68,10 @@ export function createYouTubeStandIn({
   const conditions = { ...USUAL, ...initial };
   const requests: LoggedRequest[] = [];
   const { takeRule, ...interceptions } = createInterceptions();
-  const { catalogue, edits } = withEdits(createListedCatalogue(videos ?? [], playlists ?? []), now);
+  const { catalogue: unedited, restartAllStreams } = withCamRestarts(
+    videos || playlists ? createListedCatalogue(videos, playlists) : createSampleCatalogue(now()),
+  );
+  const { catalogue, edits } = withEdits(unedited, now);
 
   function serve({ resource, params, headers }: LoggedRequest): unknown {
     if (!params.key) throw new ApiError(ERRORS.noKey);
@@ -98,6 +105,7 @@ export function createYouTubeStandIn({
   return {
     ...edits,
     ...interceptions,
+    restartAllStreams,
     fetch,
     requests,
     requestsTo: (resource) => requests.filter((request) => request.resource === resource),

@@ -1,5 +1,5 @@
-/** Lower case, with no accents. */
-export function fold(text: string): string {
+/** Lower case, with no accents. Punctuation stays, since it holds the operators. */
+function fold(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
