@@ -1,7 +1,6 @@
 import { FESTIVE, type Brush } from './brush';
 import {
   box,
-  disc,
   dot,
   faded,
   HEIGHT,
