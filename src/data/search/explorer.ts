@@ -28,6 +28,8 @@ export interface Explorer extends Pick<Display, 'subscribe' | 'getSnapshot'> {
   loadMore: () => void;
   /** Makes the latest request again, if it failed. */
   retry: () => void;
+  /** Retries a request that failed for want of a connection. */
+  reconnected: () => void;
   /** Drops what has expired and rechecks live streams. It never searches. */
   refresh: () => void;
   /** Abandons the settle and the latest request. */
@@ -110,6 +112,10 @@ export function createExplorer(
     else display.set({ strayed: subject?.kind === 'area' && !viewContains(to, subject.view) });
   }
 
+  function retry(): void {
+    if (latest && results().failure) ask(latest.subject, results().allowance);
+  }
+
   function refresh(): void {
     if (latest?.done) ask(latest.subject, 'nothing', results());
   }
@@ -156,19 +162,21 @@ export function createExplorer(
       ask(subject, 'everyTopic');
     },
 
-    closePlace: () => askOfView('nothing'),
+    closePlace() {
+      if (openedPlace()) askOfView('nothing');
+    },
 
     loadMore() {
       if (latest?.done) ask(latest.subject, 'nextPage');
     },
 
-    retry() {
-      const { failure, allowance } = results();
-      if (!latest || !failure) return;
-      ask(latest.subject, allowance);
-    },
-
+    retry,
     refresh,
+
+    reconnected() {
+      const { failure } = results();
+      if (failure === 'offline' || failure === 'network') retry();
+    },
 
     stop() {
       clearTimeout(settle);

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { activeFilterCount } from '@/core/filters';
+import { routes } from '@/core/routes';
+import type { Results } from '@/core/search/results';
+import { useSettings } from '@/hooks/use-settings';
+import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
+import { CardSkeletons } from '@/ui/card-skeletons';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+import { FailureNotice } from './failure-notice';
+import type { ListProps } from './list-intro';
+import { SurpriseButton } from './places-to-start';
+import { isWorldView } from './sheet-words';
+
+function adviceFor({ subject, failure, answeredAt }: Results): string {
+  if (failure) return 'Areas that you searched today, your Trails and Recent still work.';
+  if (!answeredAt) return 'Nothing is searched until you choose where.';
+  if (subject?.kind !== 'place') {
+    return 'Only some videos are tagged with a position. Zoom out, or move towards a town.';
+  }
+  return subject.about
+    ? 'YouTube found no videos by that name. Try a larger place nearby.'
+    : 'No videos are tagged with a position here. A wider radius may find some.';
+}
+
+/** What comes after the cards, or in their place: "Load more", skeletons, or what to try next. */
+export function ListEnding({ explorer, state, onShow }: ListProps): ReactNode {
+  const isFiltered = activeFilterCount(useSettings().filters) > 0;
+  const { results, selection } = state;
+  const { subject, videos, loading, failure, allowance, hasMore } = results;
+  const isPaging = allowance === 'nextPage';
+  const isEmpty = videos.length === 0 && !isWorldView(results);
+  const inPlace = subject?.kind === 'place';
+
+  if (selection?.kind === 'stack') return null;
+  if (isEmpty && loading && !isPaging) return <CardSkeletons />;
+  return (
+    <View style={styles.ending}>
+      {isEmpty && (
+        <>
+          <Text color="quiet">{adviceFor(results)}</Text>
+          {!failure && (
+            <ButtonRow>
+              {(isFiltered || inPlace) && (
+                <Button
+                  label="Widen the search"
+                  icon={SlidersHorizontal}
+                  onPress={() => router.push(routes.filters)}
+                />
+              )}
+              {!inPlace && <SurpriseButton onShow={onShow} />}
+            </ButtonRow>
+          )}
+        </>
+      )}
+      {isPaging && failure && <FailureNotice failure={failure} />}
+      {(hasMore || (isPaging && failure)) && (
+        <Button label="Load more" busy={loading} onPress={explorer.loadMore} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ending: { gap: space.md, padding: space.lg, paddingTop: space.sm },
+});

@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/hooks/services';
+import { useSettings } from '@/hooks/use-settings';
+
+import { MapButtons } from './map-buttons';
+import { ResultsSheet } from './results-sheet';
+import { TopBar } from './top-bar';
+import { useCamera } from './use-camera';
+import { useCentreAtLaunch } from './use-centre-at-launch';
+import { useExplorer } from './use-explorer';
+import { useFocusParam } from './use-focus-param';
+import { useMapActions } from './use-map-actions';
+import { useMapLayout } from './use-map-layout';
+import { VideoMap } from './video-map';
+
+export function MapScreen(): ReactNode {
+  const { AdSlot } = useServices();
+  const { adConsent } = useSettings();
+  const explorer = useExplorer();
+  const camera = useCamera(explorer);
+  const layout = useMapLayout();
+  const actions = useMapActions(explorer, camera, layout);
+  const [tilesFailing, setTilesFailing] = useState(false);
+
+  const isReady = camera.hasView && layout.isMeasured;
+  useFocusParam(isReady, actions.show);
+  useCentreAtLaunch(isReady, camera, actions);
+
+  return (
+    <View style={styles.fills}>
+      <View style={styles.stage}>
+        <View onLayout={layout.measureMap} style={styles.fills}>
+          <VideoMap
+            explorer={explorer}
+            camera={camera}
+            actions={actions}
+            insets={layout.insets}
+            onTilesFailingChange={setTilesFailing}
+          />
+          <TopBar
+            explorer={explorer}
+            layout={layout}
+            tilesFailing={tilesFailing}
+            onSearchArea={actions.searchThisArea}
+          />
+          <MapButtons camera={camera} layout={layout} onLocated={actions.centreOn} />
+        </View>
+        <ResultsSheet explorer={explorer} layout={layout} actions={actions} />
+      </View>
+      {AdSlot && <AdSlot personalised={adConsent === 'granted'} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fills: { flex: 1 },
+  // Reversed, so that the sheet is drawn over the map, and as a panel stands to its left.
+  stage: { flex: 1, flexDirection: 'row-reverse', overflow: 'hidden' },
+});

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatViews } from '@/core/format';
+import type { Pin } from '@/core/map/pin';
+import { routes } from '@/core/routes';
+import { Text } from '@/ui/text';
+import { floating, radius, space, themedStyles } from '@/ui/theme';
+import { lengthOf, VideoThumbnail } from '@/ui/thumbnail';
+import { Touchable } from '@/ui/touchable';
+import { MarkBadges } from '@/ui/video-card';
+
+/** Placing a card needs its size beforehand, so its text doesn't grow. The list has it full size. */
+const FIXED = { variant: 'caption', maxFontSizeMultiplier: 1 } as const;
+
+export const PinCard = memo(function PinCard({ pin }: { pin: Pin }): ReactNode {
+  const styles = useStyles();
+  const { video, saved, watched } = pin;
+  const views = video.viewCount === null ? null : formatViews(video.viewCount);
+  const facts = [video.title, video.channelTitle, views, lengthOf(video)].filter(Boolean);
+  return (
+    <Touchable
+      aria-label={`On the map: ${facts.join(', ')}`}
+      onPress={() => router.push(routes.video(video.videoId))}
+      style={styles.card}
+    >
+      <VideoThumbnail video={video} width="100%">
+        <MarkBadges saved={saved} watched={watched} />
+      </VideoThumbnail>
+      <View style={styles.words}>
+        <Text {...FIXED} numberOfLines={2} style={styles.title}>
+          {video.title}
+        </Text>
+        <Text {...FIXED} color="quiet" numberOfLines={1} style={styles.line}>
+          {video.channelTitle}
+        </Text>
+        <Text {...FIXED} color="quiet" numberOfLines={1} style={styles.line}>
+          {views}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    ...floating,
+    flex: 1,
+    padding: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.raised,
+  },
+  words: { flex: 1, justifyContent: 'center', paddingHorizontal: space.xs, paddingTop: space.xs },
+  title: { lineHeight: 16, fontWeight: '600' },
+  line: { fontSize: 12, lineHeight: 15 },
+}));

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+
+import { targetOf } from '@/core/search/subject';
+import type { Explorer } from '@/data/search/explorer';
+import { useSettings } from '@/hooks/use-settings';
+
+import { ResultList } from './result-list';
+import { Sheet, SheetButton } from './sheet';
+import { SheetHeader, type CloseAction } from './sheet-header';
+import type { SheetState } from './sheet-words';
+import { useAndroidBack } from './use-android-back';
+import { useExplored } from './use-explorer';
+import type { MapActions } from './use-map-actions';
+import type { MapLayout } from './use-map-layout';
+import { usePlaceName } from './use-place-name';
+
+interface ResultsSheetProps {
+  explorer: Explorer;
+  layout: MapLayout;
+  actions: MapActions;
+}
+
+/** Lists the area in view. With a place open it is the Place Sheet. */
+export function ResultsSheet({ explorer, layout, actions }: ResultsSheetProps): ReactNode {
+  const { filters } = useSettings();
+  const results = useExplored(explorer, 'results');
+  const opened = results.subject?.kind === 'place' ? results.subject : null;
+  const state: SheetState = {
+    results,
+    strayed: useExplored(explorer, 'strayed'),
+    selection: actions.selection,
+    placeName: usePlaceName(opened && opened.place),
+    radiusKm: opened ? targetOf(opened, filters).circle?.radiusKm : undefined,
+  };
+
+  function closeAction(): CloseAction | null {
+    if (actions.selection?.kind === 'stack') {
+      return { label: 'Back to all videos', onPress: actions.deselect };
+    }
+    if (opened?.about) {
+      const onPress = (): void => explorer.openPlace({ ...opened, about: undefined });
+      return { label: 'Back to the place', onPress };
+    }
+    return opened && { label: 'Close place', onPress: explorer.closePlace };
+  }
+
+  const close = closeAction();
+  const coversMap = !layout.isWide && layout.stop === 'full';
+  useAndroidBack(coversMap ? () => layout.setStop('half') : close && close.onPress);
+
+  return (
+    <Sheet
+      layout={layout}
+      header={
+        <SheetHeader state={state} close={close} onRetry={explorer.retry}>
+          <SheetButton layout={layout} />
+        </SheetHeader>
+      }
+    >
+      <ResultList explorer={explorer} state={state} onShow={actions.show} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { activeFilterCount } from '@/core/filters';
+import { routes } from '@/core/routes';
+import { useSettings } from '@/hooks/use-settings';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { floating, radius, space, themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+export function SearchPill(): ReactNode {
+  const styles = useStyles();
+  const active = activeFilterCount(useSettings().filters);
+  return (
+    <View style={styles.pill}>
+      <Touchable onPress={() => router.push(routes.placeSearch)} style={styles.search}>
+        <Icon of={Search} />
+        <Text color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.prompt}>
+          Search places
+        </Text>
+      </Touchable>
+      <View style={styles.divider} />
+      <Touchable
+        aria-label={active > 0 ? `Filters, ${active} active` : 'Filters'}
+        onPress={() => router.push(routes.filters)}
+        style={styles.filters}
+      >
+        {active > 0 ? (
+          <View style={styles.badge}>
+            <Text variant="badge" color="onAccent" centered maxFontSizeMultiplier={1.4}>
+              {active}
+            </Text>
+          </View>
+        ) : (
+          <Icon of={SlidersHorizontal} size={18} />
+        )}
+        <Text variant="label" maxFontSizeMultiplier={1.4}>
+          Filters
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const row = { flexDirection: 'row', alignItems: 'center' } as const;
+const part = { ...row, minHeight: 50, gap: space.sm, paddingHorizontal: space.lg } as const;
+
+const useStyles = themedStyles((colors) => ({
+  pill: { ...row, ...floating, borderRadius: radius.pill, backgroundColor: colors.raised },
+  search: { ...part, flex: 1, gap: space.md },
+  prompt: { flexShrink: 1 },
+  divider: { width: 1, height: space.xl, backgroundColor: colors.hairline },
+  filters: part,
+  badge: { minWidth: 22, padding: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
+}));

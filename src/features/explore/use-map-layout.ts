@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import { NO_INSETS, type Insets } from '@/core/map/fit';
+import { useIsWide } from '@/ui/theme';
+
+export const SHEET_STOPS = ['low', 'half', 'full'] as const;
+export type SheetStop = (typeof SHEET_STOPS)[number];
+
+type OnLayout = (event: LayoutChangeEvent) => void;
+
+/** How the map, what floats at its top, and the sheet share the screen. */
+export interface MapLayout {
+  /** Then the sheet is a panel beside the map. */
+  isWide: boolean;
+  isMeasured: boolean;
+  mapHeight: number;
+  measureMap: OnLayout;
+  measureTopBar: OnLayout;
+  measureSheetHeader: OnLayout;
+  stop: SheetStop;
+  setStop: (stop: SheetStop) => void;
+  /** The sheet's height at each stop. */
+  snapPoints: number[];
+  /** Follows the sheet's top edge through a drag. */
+  sheetTop: SharedValue<number>;
+  /** What covers the map now. */
+  insets: Insets;
+  /** What covers it with the sheet half open. */
+  halfInsets: Insets;
+}
+
+const HALF_SHARE = 0.4;
+
+function useHeight(): [number, OnLayout] {
+  const [height, setHeight] = useState(0);
+  // On the web, a screen that another covers measures 0.
+  return [height, ({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)];
+}
+
+export function useMapLayout(): MapLayout {
+  const isWide = useIsWide();
+  const [mapHeight, measureMap] = useHeight();
+  const [top, measureTopBar] = useHeight();
+  const [headerHeight, measureSheetHeader] = useHeight();
+  const [stop, setStop] = useState<SheetStop>('half');
+  const sheetTop = useSharedValue(0);
+
+  const half = Math.round(mapHeight * HALF_SHARE);
+  const low = Math.min(headerHeight || half, half - 1);
+  const full = Math.max(mapHeight - top, half + 1);
+  const bottom = isWide ? 0 : stop === 'low' ? low : half;
+
+  return {
+    isWide,
+    isMeasured: mapHeight > 0 && top > 0,
+    mapHeight,
+    measureMap,
+    measureTopBar,
+    measureSheetHeader,
+    stop,
+    setStop,
+    sheetTop,
+    snapPoints: useMemo(() => [low, half, full], [low, half, full]),
+    insets: useMemo(() => ({ ...NO_INSETS, top, bottom }), [top, bottom]),
+    halfInsets: { ...NO_INSETS, top, bottom: isWide ? 0 : half },
+  };
+}

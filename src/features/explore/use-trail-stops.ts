@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+
+import type { Stop } from '@/core/map/marks';
+import { readTrailPaths } from '@/data/library/trail-paths';
+import { useLibrary } from '@/hooks/use-library';
+import { useSettings } from '@/hooks/use-settings';
+
+export interface TrailStop extends Stop {
+  trailId: string;
+}
+
+/** Each Trail's stops, while Trails are shown on the map. */
+export function useTrailStops(): TrailStop[][] | undefined {
+  const enabled = useSettings().showTrailsOnMap;
+  const { data } = useLibrary(['trail paths'], ({ db }) => readTrailPaths(db), { enabled });
+  const paths = enabled ? data : undefined;
+  return useMemo(
+    () =>
+      paths?.map(({ trailId, stops }) =>
+        stops.map((stop) => ({ ...stop, trailId, id: `${trailId} ${stop.number}` })),
+      ),
+    [paths],
+  );
+}
