@@ -3,6 +3,7 @@ import type { Entry } from './entry';
 import { creditTownsWithSights, locate } from './locate';
 import { merge } from './merge';
 import { readNaturalFeatures, readProvinces } from './natural-earth';
+import { updateRegionCodes } from './region-codes';
 import { readRegions } from './regions';
 import { readSights } from './sights';
 import { readTowns } from './towns';
@@ -17,6 +18,7 @@ export function collectPlaces(): Entry[] {
   const sights = readSights();
   const features = readNaturalFeatures();
 
+  updateRegionCodes(towns);
   locate([...sights, ...features, ...towns.filter(({ kind }) => kind === 'neighbourhood')], towns);
   creditTownsWithSights(sights);
 

@@ -25,6 +25,7 @@ const EVERYDAY_NAMES: Record<string, string[]> = {
   MM: ['Myanmar', 'Burma'],
   NL: ['Netherlands', 'Holland'],
   PS: ['Palestine'],
+  RU: ['Russia'],
   SX: ['Sint Maarten'],
   SY: ['Syria'],
   TL: ['Timor-Leste', 'East Timor'],
@@ -54,10 +55,10 @@ export function readCountries(towns: Town[], provinces: Shape[]): Entry[] {
         (language) => getName(code, language, { select: 'all' }) ?? [],
       ),
     ];
-    const codes = [code, alpha2ToAlpha3(code) ?? code];
+    const minorNames = [code, alpha2ToAlpha3(code) ?? code];
     const fame = fameOfPopulation(populationOf(own)) + COUNTRY_FAME;
     return [
-      { name, aliases, codes, kind: 'country', countryCode: code, fame, ...extentOf(points) },
+      { name, aliases, minorNames, kind: 'country', countryCode: code, fame, ...extentOf(points) },
     ];
   });
 }

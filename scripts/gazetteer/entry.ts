@@ -4,8 +4,8 @@ import type { Spot } from '@/core/places/namesake';
 export interface Entry extends Spot {
   name: string;
   aliases: string[];
-  /** Such as "TX" or "PRT", which qualify other places. */
-  codes?: string[];
+  /** Names that find it, but behind the places that they suit better. */
+  minorNames?: string[];
   /** ISO 3166-1 alpha-2. */
   countryCode?: string;
   /** GeoNames' code for the first-level region, such as "PT.14". */
@@ -15,7 +15,12 @@ export interface Entry extends Spot {
   highlight?: boolean;
 }
 
+/** "NYC" for New York City. */
+export function initialsOf(name: string): string {
+  return name.replace(/[^A-Z]/g, '');
+}
+
 /** Ten points for each tenfold, which sets the scale for everything else that adds to fame. */
 export function fameOfPopulation(population: number): number {
-  return 10 * Math.log10(Math.max(population, 300));
+  return 10 * Math.log10(Math.max(population, 200));
 }

@@ -53,7 +53,7 @@ export function withoutOutliers(towns: Town[]): Town[] {
   let beyond = total;
   let edgeKm = 0;
   for (const { town, km } of outwards) {
-    const wideGapKm = Math.min(300, Math.max(50, edgeKm / 2));
+    const wideGapKm = Math.min(300, Math.max(100, edgeKm / 2));
     if (km - edgeKm > wideGapKm && beyond < total * OUTLYING_SHARE) break;
     kept.push(town);
     beyond -= town.population;

@@ -5,11 +5,14 @@ import { keyOf } from '@/core/places/words';
 import type { Entry } from './entry';
 import { groupBy } from './group-by';
 
-const SAME_POINT_KM = 3;
-const SAME_SIZE_RATIO = 3;
+/** Niagara Falls the waterfall is not the city beside it, but a neighbourhood has no one centre. */
+const SAME_POINT_KM = 1;
+const SAME_NEIGHBOURHOOD_KM = 3;
+const SAME_SIZE_RATIO = 4;
 
 function coincide(a: Entry, b: Entry): boolean {
   if (isArea(a.kind) !== isArea(b.kind)) return false;
+  if (a.kind === 'neighbourhood') return distanceKm(a, b) <= SAME_NEIGHBOURHOOD_KM;
   if (!isArea(a.kind)) return distanceKm(a, b) <= SAME_POINT_KM;
   const larger = Math.max(a.reachKm, b.reachKm);
   return distanceKm(a, b) <= larger && larger <= SAME_SIZE_RATIO * Math.min(a.reachKm, b.reachKm);
@@ -18,17 +21,19 @@ function coincide(a: Entry, b: Entry): boolean {
 /** Adds places from another source. One that is already known lends its names and fame instead. */
 export function merge(known: Entry[], additions: Entry[]): Entry[] {
   // A town's other names include those of sights in it, which are places of their own.
-  const namesOf = (entry: Entry): string[] =>
-    isArea(entry.kind) ? [entry.name, ...entry.aliases] : [entry.name];
+  const keysOf = (entry: Entry): string[] =>
+    isArea(entry.kind)
+      ? [entry.name, ...entry.aliases].map((name) => keyOf(name).replace(/ island$/, ''))
+      : [keyOf(entry.name)];
   const byKey = groupBy(
-    known.flatMap((entry) => namesOf(entry).map((name) => ({ name, entry }))),
-    ({ name }) => keyOf(name),
+    known.flatMap((entry) => keysOf(entry).map((key) => ({ key, entry }))),
+    ({ key }) => key,
   );
 
   const merged = [...known];
   for (const addition of additions) {
-    const twin = namesOf(addition)
-      .flatMap((name) => byKey.get(keyOf(name)) ?? [])
+    const twin = keysOf(addition)
+      .flatMap((key) => byKey.get(key) ?? [])
       .find(({ entry }) => coincide(entry, addition))?.entry;
     if (twin) absorb(twin, addition);
     else merged.push(addition);
@@ -41,4 +46,8 @@ function absorb(kept: Entry, twin: Entry): void {
   kept.fame = Math.max(kept.fame, twin.fame);
   kept.highlight ||= twin.highlight;
   if (kept.kind === 'area') kept.kind = twin.kind;
+  // Sagrada Família is a church before it is the neighbourhood around one.
+  if (kept.kind === 'neighbourhood' && twin.highlight) {
+    Object.assign(kept, { kind: twin.kind, lat: twin.lat, lng: twin.lng, reachKm: twin.reachKm });
+  }
 }

@@ -1,7 +1,9 @@
+import { fold } from '@/core/places/fold';
+import { isSettlement } from '@/core/places/kinds';
 import { isFiller, keyOf } from '@/core/places/words';
 import { NAME_FORM } from '@/data/places/schema';
 
-import type { Entry } from './entry';
+import { type Entry, initialsOf } from './entry';
 
 /** "Musée d'Orsay" gives "dorsay" and "orsay". */
 function laterWordsOf(name: string): string[] {
@@ -15,18 +17,27 @@ function laterWordsOf(name: string): string[] {
 }
 
 /** Every key that finds a place, each in the strongest of its forms. */
-export function nameKeysOf({ name, aliases, codes = [], kind }: Entry): Map<string, number> {
+export function nameKeysOf({ name, aliases, minorNames = [], kind }: Entry): Map<string, number> {
   const keys = new Map<string, number>();
   const add = (form: number, found: string[]): void => {
     for (const key of found) if (key !== '' && !keys.has(key)) keys.set(key, form);
   };
-  add(NAME_FORM.own, [keyOf(name), keyOf(name).replace(/^the /, '')]);
-  add(NAME_FORM.other, aliases.map(keyOf));
-  add(NAME_FORM.laterWords, [name, ...(kind === 'landmark' ? aliases : [])].flatMap(laterWordsOf));
-  // The weakest form, so that "ma" leads to Madrid before Morocco.
+  const own = keyOf(name);
+  const others = aliases.map(keyOf);
+  const shortForms = [
+    own.replace(/^the /, ''),
+    keyOf(name.replace(/ \(.*/, '')),
+    ...aliases.filter((alias) => alias === initialsOf(name)).map(fold),
+    // "Hull" is as much the name of Kingston upon Hull as "Frankfurt" is of Frankfurt am Main.
+    ...others.filter((other) => isSettlement(kind) && ` ${own} `.includes(` ${other} `)),
+  ];
+  add(NAME_FORM.own, [own, ...shortForms]);
+  add(NAME_FORM.other, others);
+  // The code "MT" is not short for Mount.
   add(
-    NAME_FORM.laterWords,
-    codes.map((code) => code.toLowerCase()),
+    NAME_FORM.minor,
+    minorNames.map((minor) => (minor.includes(' ') ? keyOf(minor) : fold(minor))),
   );
+  add(NAME_FORM.laterWords, [name, ...(kind === 'landmark' ? aliases : [])].flatMap(laterWordsOf));
   return keys;
 }

@@ -25,7 +25,7 @@ const COUNTY_FAME = 56;
 
 /** "State of Berlin" and "Berlin" are one name. */
 function gistOf(name: string): string {
-  return wordsOf(name).filter(isDistinctive).join(' ');
+  return wordsOf(name).filter(isDistinctive).join(' ') || name;
 }
 
 /** GeoNames' first-level regions, then the counties and provinces that only Natural Earth has. */
@@ -35,12 +35,13 @@ export function readRegions(towns: Town[], provinces: Shape[]): Entry[] {
     readPackageFile('iso3166-2-db', 'data/iso3166-2.json'),
   );
   const townsByRegion = groupBy(towns, (town) => town.regionCode);
+  const shapesByCountry = groupBy(provinces, (shape) => shape.group);
   const unclaimed = new Map(
     provinces.map((shape) => [shape, [shape.name, ...shape.aliases].map(gistOf)]),
   );
 
   function claimShape(countryCode: string, names: string[]): Shape | undefined {
-    const inCountry = provinces.filter(({ group }) => group === countryCode);
+    const inCountry = shapesByCountry.get(countryCode) ?? [];
     const [shape] = names
       .map(gistOf)
       .flatMap((gist) => inCountry.filter((other) => unclaimed.get(other)?.includes(gist)));
@@ -61,7 +62,7 @@ export function readRegions(towns: Town[], provinces: Shape[]): Entry[] {
       {
         name,
         aliases: [...translations, ...(shape ? [shape.name, ...shape.aliases] : [])],
-        codes: [twin?.iso, admin].filter((short): short is string =>
+        minorNames: [twin?.iso, admin].filter((short): short is string =>
           /^[A-Z]{2,3}$/.test(short ?? ''),
         ),
         kind: 'region',
@@ -73,14 +74,17 @@ export function readRegions(towns: Town[], provinces: Shape[]): Entry[] {
     ];
   });
 
-  const counties = [...unclaimed.keys()].map(({ group, name, aliases, outline }): Entry => ({
-    name,
-    aliases,
-    kind: 'region',
-    countryCode: group,
-    fame: COUNTY_FAME,
-    ...extentOf(outline),
-  }));
+  // A country's only province is the country itself.
+  const counties = [...unclaimed.keys()]
+    .filter(({ group }) => shapesByCountry.get(group)?.length !== 1)
+    .map(({ group, name, aliases, outline }): Entry => ({
+      name,
+      aliases,
+      kind: 'region',
+      countryCode: group,
+      fame: COUNTY_FAME,
+      ...extentOf(outline),
+    }));
   return belowNamesakes([...regions, ...counties], towns);
 }
 

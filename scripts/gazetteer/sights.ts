@@ -6,6 +6,9 @@ const FAME: Record<Landmark['fame'], number> = { 1: 96, 2: 82, 3: 68 };
 /** How close a tap must be to take a single sight's name. */
 const REACH_KM: Record<Landmark['fame'], number> = { 1: 0.4, 2: 0.3, 3: 0.2 };
 
+/** The lists file the Alps under one country. For areas this wide, the towns inside decide. */
+const CROSSES_BORDERS_KM = 400;
+
 /** The landmark lists, on the scale of every other place. */
 export function readSights(): Entry[] {
   return readLandmarks().map(({ name, aliases, country, lat, lng, fame, radiusKm }) => ({
@@ -16,7 +19,7 @@ export function readSights(): Entry[] {
     lng,
     reachKm: radiusKm ?? REACH_KM[fame],
     fame: FAME[fame],
-    countryCode: country,
+    countryCode: (radiusKm ?? 0) < CROSSES_BORDERS_KM ? country : undefined,
     highlight: fame === 1,
   }));
 }

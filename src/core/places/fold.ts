@@ -20,9 +20,12 @@ const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, '
 const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f]/g;
 const APOSTROPHES = /['`´‘’ʹʻʼʾʿ]/g;
 const SEPARATORS = /[^\p{L}\p{M}\p{N}]+/gu;
+/** Most names, which need none of the slow steps. */
+const PLAIN_WORDS = /^[a-z]+( [a-z]+)*$/i;
 
 /** A name as lower-case words with no accents or punctuation, so that its spellings compare equal. */
 export function fold(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
   return text
     .replace(APOSTROPHES, '')
     .normalize('NFKD')

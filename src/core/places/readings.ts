@@ -1,13 +1,12 @@
 import { distanceKm } from '@/core/geo';
 
-import { isSettlement } from './kinds';
 import type { Spot } from './namesake';
-import { isDistinctive, isFiller, spellOut, wordsOf } from './words';
+import { isDistinctive, isFiller, isGeneric, spellOut, wordsOf } from './words';
 
 /** How much of a name some words gave. */
 export const FIT = { start: 0, wholeWords: 1, exact: 2 } as const;
 
-export interface Match extends Spot {
+export interface Match extends Omit<Spot, 'fame'> {
   id: number;
   name: string;
   /** A first-level region has its own id here. */
@@ -18,88 +17,100 @@ export interface Match extends Spot {
 }
 
 /** The places that the typed words `from` up to `to` could name. */
-export interface Phrase<T extends Match> {
+export interface Phrase {
   from: number;
   to: number;
-  matches: T[];
+  matches: Match[];
 }
 
-export interface Readings<T> {
+interface Readings {
   /** Places that account for every word typed. */
-  complete: T[];
-  /** Places named exactly by most of the words, such as Paris for "hotel paris". */
-  partial: T[];
+  complete: Match[];
+  /** Places that account for half of the words that matter, such as Paris for "hotel paris". */
+  partial: Match[];
 }
 
 /** People place a sight by the city that they visit it from: "versailles paris". */
 const DAY_TRIP_KM = 20;
-const UNFINISHED_QUALIFIER_COST = 15;
-const UNEXPLAINED_WORD_COST = 30;
-/** The place comes first and its whereabouts after, more often than not. */
-const LATE_START_COST = 10;
+
+/** What a reading loses from its place's score. */
+const COST = {
+  unfinishedQualifier: 25,
+  /** The place comes first and its whereabouts after, more often than not. */
+  lateStart: 28,
+  strayWord: 30,
+  /** "orsay museum" says what the sight is, which is no reason to prefer the town of Orsay. */
+  descriptionOfSight: 10,
+};
 
 function contains(outer: Match, inner: Match): boolean {
   if (outer.id === inner.countryId || outer.id === inner.regionId) return outer.id !== inner.id;
-  if (outer.kind === 'landmark' || outer.id === inner.id) return false;
+  if (outer.kind === 'landmark' || outer.reachKm <= inner.reachKm) return false;
+  if (inner.kind === 'country' && outer.kind !== 'continent') return false;
   // Where the border is known, a circle must not move Kansas City into the next state.
   if (outer.kind === 'country' && inner.countryId !== null) return false;
-  if (outer.id === outer.regionId && isSettlement(inner.kind)) return false;
+  if (outer.id === outer.regionId && inner.regionId !== null) return false;
   return distanceKm(outer, inner) <= outer.reachKm + DAY_TRIP_KM;
 }
 
 /** What it costs to explain each word, if `match` is the place meant. Null where nothing does. */
 function explain(
   words: string[],
-  subject: Phrase<Match>,
+  subject: Phrase,
   match: Match,
-  qualifiers: Phrase<Match>[],
+  qualifiers: Phrase[],
 ): (number | null)[] {
   const ownWords = wordsOf(match.name).map(spellOut);
   const costs = words.map((word, at): number | null => {
     const inSubject = at >= subject.from && at < subject.to;
     const inName = ownWords.some((own) => own.startsWith(word) || own === spellOut(word));
-    return inSubject || inName || (isFiller(word) && at < words.length - 1) ? 0 : null;
+    // A last "de" or "in" is more likely Delaware or India.
+    const isSpare = isFiller(word) && at < words.length - 1;
+    return inSubject || inName || isSpare ? 0 : null;
   });
   for (const { from, to, matches } of qualifiers) {
     for (const outer of matches.filter((candidate) => contains(candidate, match))) {
-      const cost = outer.fit === FIT.exact ? 0 : UNFINISHED_QUALIFIER_COST;
+      const cost = outer.fit === FIT.exact ? 0 : COST.unfinishedQualifier;
       for (let at = from; at < to; at++) costs[at] = Math.min(costs[at] ?? cost, cost);
     }
   }
   return costs;
 }
 
+function costOfStray(word: string, match: Match): number {
+  return match.kind === 'landmark' && isGeneric(word) ? COST.descriptionOfSight : COST.strayWord;
+}
+
 /**
  * Tries each phrase as the place, and the other words as the rest of its name ("tower pisa") or as
  * somewhere that it lies in ("paris texas"). Only the last word may be unfinished.
  */
-export function readingsOf<T extends Match>(words: string[], phrases: Phrase<T>[]): Readings<T> {
-  const fitting = (phrase: Phrase<T>, fit: number): Phrase<T> => ({
-    ...phrase,
-    matches: phrase.matches.filter((match) => phrase.to === words.length || match.fit >= fit),
-  });
-  const readings: Readings<T> = { complete: [], partial: [] };
+export function readingsOf(words: string[], phrases: Phrase[]): Readings {
+  const withFit = (fit: number): Phrase[] =>
+    phrases.map(({ from, to, matches }) => ({
+      from,
+      to,
+      matches: matches.filter((match) => to === words.length || match.fit >= fit),
+    }));
+  const named = withFit(FIT.exact);
+  const telling = words.filter(isDistinctive).length;
+  const readings: Readings = { complete: [], partial: [] };
 
-  for (const subject of phrases.map((phrase) => fitting(phrase, FIT.wholeWords))) {
-    const qualifiers = phrases
-      .filter(({ from, to }) => to <= subject.from || from >= subject.to)
-      .map((phrase) => fitting(phrase, FIT.exact));
-    const naming = words.slice(subject.from, subject.to).filter(isDistinctive).length;
-    const startsLate = words.slice(0, subject.from).some(isDistinctive);
+  for (const subject of withFit(FIT.wholeWords)) {
+    const qualifiers = named.filter(({ from, to }) => to <= subject.from || from >= subject.to);
+    const isTelling = words.slice(subject.from, subject.to).some(isDistinctive);
+    const lateness = words.slice(0, subject.from).some(isDistinctive) ? COST.lateStart : 0;
 
     for (const match of subject.matches) {
       const costs = explain(words, subject, match, qualifiers);
-      const unexplained = words.filter((_, at) => costs[at] === null);
-      const score = costs.reduce<number>(
-        (left, cost) => left - (cost ?? UNEXPLAINED_WORD_COST),
-        match.score - (startsLate ? LATE_START_COST : 0),
+      const strays = words.filter((_, at) => costs[at] === null);
+      const score = words.reduce(
+        (left, word, at) => left - (costs[at] ?? costOfStray(word, match)),
+        match.score - lateness,
       );
-      if (unexplained.length === 0) {
-        readings.complete.push({ ...match, score });
-      } else if (
-        match.fit === FIT.exact &&
-        naming >= Math.max(1, unexplained.filter(isDistinctive).length)
-      ) {
+      const explainsHalf = strays.filter(isDistinctive).length <= telling / 2;
+      if (strays.length === 0) readings.complete.push({ ...match, score });
+      else if (isTelling && explainsHalf && match.fit !== FIT.start) {
         readings.partial.push({ ...match, score });
       }
     }

@@ -23,6 +23,7 @@ const GENERIC_WORDS = new Set(
     'mount mountain mountains peak volcano glacier cave caves national park np garden gardens',
     'trail hike museum gallery temple shrine church cathedral basilica mosque monastery castle',
     'palace fort tower bridge building statue monument ruins square street market stadium',
+    'hotel restaurant cafe airport station harbour harbor',
   ].flatMap((line) => line.split(' ')),
 );
 
@@ -44,7 +45,12 @@ export function isFiller(word: string): boolean {
   return FILLERS.has(word);
 }
 
-/** Whether a word tells which place is meant, and not only what sort of place it is. */
+/** A word for a sort of place. */
+export function isGeneric(word: string): boolean {
+  return GENERIC_WORDS.has(spellOut(word));
+}
+
+/** Whether a word tells which place is meant, unlike "museum" or a postcode. */
 export function isDistinctive(word: string): boolean {
-  return !isFiller(word) && !GENERIC_WORDS.has(spellOut(word));
+  return !isFiller(word) && !isGeneric(word) && !/^\d+$/.test(word);
 }

@@ -6,7 +6,7 @@ import type { PlaceSearch, PlaceSuggestion } from '@/ports/place-search';
 import type { Query, SqlFile } from '@/ports/sql';
 
 import { findPlaces } from './find-places';
-import { type PlaceRow, placesAround, randomHighlight } from './lookups';
+import { type PlaceRow, placesAround, placesById, randomHighlight } from './lookups';
 
 const DEFAULT_LIMIT = 8;
 
@@ -32,8 +32,10 @@ export function createGazetteer(open: () => Promise<SqlFile>): PlaceSearch {
     async search(text, limit = DEFAULT_LIMIT) {
       const words = wordsOf(text);
       if (words.length === 0 || words.length > MAX_WORDS) return [];
-      const matches = await read((query) => findPlaces(query, words));
-      return matches.slice(0, limit).map(toSuggestion);
+      return read(async (query) => {
+        const ids = (await findPlaces(query, words)).slice(0, limit).map(({ id }) => id);
+        return (await placesById(query, ids)).map(toSuggestion);
+      });
     },
 
     async nearest({ lat, lng }) {

@@ -3,7 +3,15 @@ export const UNITS_PER_DEGREE = 10_000;
 export const UNITS_PER_KM = 10;
 
 /** How a key in the `name` table relates to its place. */
-export const NAME_FORM = { own: 0, other: 1, laterWords: 2 } as const;
+export const NAME_FORM = {
+  own: 0,
+  /** In another language or script, or from another time. */
+  other: 1,
+  /** A code such as "TX", or another name that is some other city's own. */
+  minor: 2,
+  /** A name without its first words: "vegas". */
+  laterWords: 3,
+} as const;
 
 export const GAZETTEER_SCHEMA = `
   CREATE TABLE place (
