@@ -31,8 +31,9 @@ export interface VideoStore {
   /**
    * The same, after fetching those that are unknown or stale, 50 at a time. What it learns is kept
    * for those that a Trail or Recent holds. Throws a `YouTubeError` at the first batch that fails.
+   * With `doubtedAt`, whatever was fetched by then counts as stale.
    */
-  refresh: (videoIds: readonly string[]) => Promise<KnownVideo[]>;
+  refresh: (videoIds: readonly string[], doubtedAt?: number) => Promise<KnownVideo[]>;
 }
 
 export interface VideoStoreDependencies extends LibraryDependencies {
@@ -78,8 +79,8 @@ export function createVideoStore(dependencies: VideoStoreDependencies): VideoSto
     };
   }
 
-  function isCurrent(row: VideoRow | undefined): boolean {
-    if (!row) return false;
+  function isCurrent(row: VideoRow | undefined, doubtedAt = -Infinity): boolean {
+    if (!row || Date.parse(row.fetchedAt) <= doubtedAt) return false;
     const { video, state, description } = toKnown(row.videoId, row);
     if (state !== 'gone' && description === null) return false;
     const lifetime = video?.isLive ? LIFETIME_MS.liveStatus : LIFETIME_MS.response;
@@ -92,10 +93,10 @@ export function createVideoStore(dependencies: VideoStoreDependencies): VideoSto
       return videoIds.map((id) => toKnown(id, rows.get(id)));
     },
 
-    async refresh(videoIds) {
+    async refresh(videoIds, doubtedAt) {
       const [rows, fromCache] = await readLocal(videoIds);
       await keep(fromCache);
-      const due = [...new Set(videoIds)].filter((id) => !isCurrent(rows.get(id)));
+      const due = [...new Set(videoIds)].filter((id) => !isCurrent(rows.get(id), doubtedAt));
       for (const batch of chunk(due, PAGE_SIZE)) {
         const { found, gone } = await youtube.videoDetails(batch);
         const goneRows = gone.map((id) => goneRow(id, timestamp(now)));

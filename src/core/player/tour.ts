@@ -1,0 +1,53 @@
+import { locationOf, type Entry, type VideoEntry } from '@/core/entry';
+import { countOf } from '@/core/format';
+import type { Stop } from '@/core/map/marks';
+
+import { obstacleOfEntry } from './obstacle';
+
+interface Annotations {
+  note?: string | null;
+  startSec?: number | null;
+}
+
+export type TourEntry = Entry & Annotations;
+export type TourVideo = VideoEntry & Annotations;
+
+/** Indexes among a tour's videos. Each is null where there is none. */
+export interface TourPosition {
+  current: number | null;
+  previous: number | null;
+  next: number | null;
+  /** What was passed over on the way here. */
+  skipped: TourVideo[];
+}
+
+/** Where a tour stands once it is sent to `target`. `refused` are those that the player turned down. */
+export function tourPosition(
+  videos: readonly TourVideo[],
+  target: number,
+  refused: ReadonlySet<string>,
+): TourPosition {
+  const playable = videos.flatMap((video, index) =>
+    obstacleOfEntry(video) || refused.has(video.refId) ? [] : index,
+  );
+  const [current = null, next = null] = playable.filter((index) => index >= target);
+  const previous = playable.findLast((index) => index < target) ?? null;
+  return { current, previous, next, skipped: videos.slice(target, current ?? undefined) };
+}
+
+export function describeSkipped(skipped: readonly TourVideo[]): string | null {
+  const [first] = skipped;
+  if (!first) return null;
+  if (skipped.length > 1) return `Skipped ${countOf(skipped.length, 'video')} that can't play here`;
+  return first.video
+    ? `Skipped “${first.video.title}”, which can't play here`
+    : 'Skipped a video that is unavailable';
+}
+
+/** Their ids are indexes, since a playlist can hold one video twice. */
+export function tourStops(videos: readonly TourVideo[]): Stop[] {
+  return videos.flatMap((video, index) => {
+    const location = locationOf(video);
+    return location ? { ...location, id: String(index), number: index + 1 } : [];
+  });
+}

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, type KeyboardEvent } from 'react-native';
+
+/** How much of the window the keyboard covers. In a browser it is 0: the window shrinks instead. */
+export function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const onShow = ({ endCoordinates }: KeyboardEvent): void => setHeight(endCoordinates.height);
+    const subscriptions = [
+      // Only iOS gives notice.
+      Keyboard.addListener('keyboardWillShow', onShow),
+      Keyboard.addListener('keyboardDidShow', onShow),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+}

@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+interface PlayerMessageProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+/** Stands in the player's place when there is nothing to play. */
+export function PlayerMessage({ icon, title, message, children }: PlayerMessageProps): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={styles.panel}>
+      <Icon of={icon} size={26} color="onMedia" />
+      <View role="status" aria-live="polite">
+        <Text variant="heading" color="onMedia" centered>
+          {title}
+        </Text>
+        <Text variant="caption" color="onMedia" centered>
+          {message}
+        </Text>
+      </View>
+      <View style={styles.buttons}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.md,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
+});

@@ -1,0 +1,120 @@
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { locationOf, titleOf } from '@/core/entry';
+import { joinDetails } from '@/core/format';
+import { describeSkipped, type TourVideo } from '@/core/player/tour';
+import { Button } from '@/ui/button';
+import { EntryCard } from '@/ui/entry-card';
+import { Icon } from '@/ui/icon';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { space, themedStyles } from '@/ui/theme';
+import { YouTubeCredit } from '@/ui/youtube-credit';
+
+interface NowPlayingProps {
+  stop: TourVideo | undefined;
+  skipped: readonly TourVideo[];
+}
+
+export function NowPlaying({ stop, skipped }: NowPlayingProps): ReactNode {
+  const styles = useStyles();
+  const skips = describeSkipped(skipped);
+  return (
+    <View style={styles.caption}>
+      {skips && <Notice icon={SkipForward} message={skips} />}
+      {stop && (
+        <View>
+          <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
+            {titleOf(stop)}
+          </Text>
+          <Text variant="caption" color="quiet">
+            {joinDetails(
+              stop.video?.channelTitle,
+              stop.video?.placeLabel,
+              !locationOf(stop) && 'No map position',
+            )}
+          </Text>
+        </View>
+      )}
+      {!!stop?.note && (
+        <View style={styles.note}>
+          <View style={styles.noteIcon}>
+            <Icon of={StickyNote} size={16} color="accent" />
+          </View>
+          <Text style={styles.fill}>{stop.note}</Text>
+        </View>
+      )}
+      <YouTubeCredit />
+    </View>
+  );
+}
+
+export function UpNext({ stop, onPress }: { stop: TourVideo; onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <Text role="heading" aria-level={2} variant="label" color="quiet" style={styles.upNext}>
+        Up next
+      </Text>
+      <EntryCard entry={stop} onPress={onPress} />
+    </>
+  );
+}
+
+interface TourControlsProps {
+  /** Such as "2 of 7". */
+  progress: string;
+  /** Each is null when there is nowhere to go. */
+  onPrevious: (() => void) | null;
+  onNext: (() => void) | null;
+}
+
+export function TourControls({ progress, onPrevious, onNext }: TourControlsProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.controls}>
+      <Button
+        label="Previous"
+        icon={SkipBack}
+        disabled={!onPrevious}
+        onPress={() => onPrevious?.()}
+        style={styles.control}
+      />
+      <Text aria-live="polite" variant="label" centered style={styles.progress}>
+        {progress}
+      </Text>
+      <Button
+        label="Next"
+        icon={SkipForward}
+        kind="primary"
+        disabled={!onNext}
+        onPress={() => onNext?.()}
+        style={styles.control}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  caption: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
+  note: { flexDirection: 'row', gap: space.sm },
+  noteIcon: { paddingTop: space.xs },
+  upNext: { paddingHorizontal: space.lg, paddingTop: space.md },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
+  control: { minWidth: 108, paddingHorizontal: space.sm },
+  progress: { flexGrow: 1, flexBasis: 56 },
+}));

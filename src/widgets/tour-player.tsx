@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { isAboutTheVideo } from '@/core/player/obstacle';
+import type { TourVideo } from '@/core/player/tour';
+import { useServices } from '@/hooks/services';
+import { useEntries } from '@/hooks/use-entries';
+
+import { VideoPlayer } from './player';
+import { recordVideoView } from './record-view';
+
+interface TourPlayerProps {
+  stop: TourVideo;
+  onEnded: () => void;
+  onRefused: () => void;
+}
+
+/** Plays one stop of a tour. */
+export function TourPlayer({ stop, onEnded, onRefused }: TourPlayerProps): ReactNode {
+  const { recent, videos } = useServices();
+  const videoId = stop.refId;
+  const lookup = useEntries(stop.video ? [] : [{ kind: 'video', videoId }]);
+  const [found] = lookup.entries ?? [];
+
+  async function remember(): Promise<void> {
+    await recordVideoView(recent, videoId);
+    // Keeps its details for offline use. If YouTube can't be reached, upkeep does that later.
+    await videos.refresh([videoId]).catch(() => undefined);
+  }
+
+  return (
+    <VideoPlayer
+      entry={found?.kind === 'video' ? found : stop}
+      isLookingUp={lookup.isRefreshing}
+      startSec={stop.startSec}
+      onReady={remember}
+      onEnded={onEnded}
+      onError={(obstacle) => isAboutTheVideo(obstacle) && onRefused()}
+    />
+  );
+}
