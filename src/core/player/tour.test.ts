@@ -1,0 +1,67 @@
+import { videoSummary } from '../../../test/support/watching';
+import { describeSkipped, tourPosition, tourStops, type TourVideo } from './tour';
+
+const entry = (...args: Parameters<typeof videoSummary>): TourVideo => ({
+  kind: 'video',
+  refId: args[0],
+  state: 'available',
+  video: videoSummary(...args),
+});
+const gone: TourVideo = { ...entry('gone'), state: 'gone', video: null };
+const barred = entry('barred', { embeddable: false, title: 'Concert' });
+const videos = [gone, entry('a'), barred, gone, entry('b'), entry('c'), gone];
+const none = new Set<string>();
+
+test('starts at the first video that can play', () => {
+  expect(tourPosition(videos, 0, none)).toEqual({
+    current: 1,
+    previous: null,
+    next: 4,
+    skipped: [gone],
+  });
+});
+
+test('passes over what cannot play, in both directions', () => {
+  expect(tourPosition(videos, 2, none)).toEqual({
+    current: 4,
+    previous: 1,
+    next: 5,
+    skipped: [barred, gone],
+  });
+});
+
+test('moves on from a video that the player refused, and does not go back to it', () => {
+  const refused = new Set(['b']);
+  expect(tourPosition(videos, 4, refused)).toMatchObject({ current: 5, skipped: [entry('b')] });
+  expect(tourPosition(videos, 5, refused).previous).toBe(1);
+});
+
+test('ends after the last one, with a way back', () => {
+  expect(tourPosition(videos, 6, none)).toEqual({
+    current: null,
+    previous: 5,
+    next: null,
+    skipped: [gone],
+  });
+});
+
+test('tries a video whose details are unknown', () => {
+  expect(tourPosition([{ ...entry('a'), video: null }], 0, none).current).toBe(0);
+});
+
+test('says what was skipped', () => {
+  expect([[], [gone], [barred], [barred, gone]].map(describeSkipped)).toEqual([
+    null,
+    'Skipped a video that is unavailable',
+    "Skipped “Concert”, which can't play here",
+    "Skipped 2 videos that can't play here",
+  ]);
+});
+
+test('stops keep their numbers past unlocated videos, and a repeat is a stop of its own', () => {
+  const located = entry('a', { lat: 0, lng: 32.04 });
+  expect(tourStops([located, entry('b'), located])).toEqual([
+    { id: '0', number: 1, lat: 0, lng: 32.04 },
+    { id: '2', number: 3, lat: 0, lng: 32.04 },
+  ]);
+});
