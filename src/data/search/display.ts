@@ -1,4 +1,4 @@
-import type { Clock } from '@/core/freshness';
+import { isFresh, LIFETIME_MS, type Clock } from '@/core/freshness';
 import { isLocated } from '@/core/geo';
 import { listingOf, type Known, type PinnedVideo } from '@/core/search/known';
 import { narrow, type FoundVideo } from '@/core/search/narrow';
@@ -47,7 +47,9 @@ export function createDisplay(now: Clock): Display {
   function showResults(request: Request, known: Known, withPins: boolean): void {
     const { videos, pins } = listingOf(known, hidden, now());
     const stillWanted = (earlier: FoundVideo[]): FoundVideo[] =>
-      narrow(earlier, known.target.filters, hidden, now());
+      narrow(earlier, known.target.filters, hidden, now()).filter(({ fetchedAt }) =>
+        isFresh(fetchedAt, LIFETIME_MS.response, now()),
+      );
 
     // Old results stay until new ones arrive. Under a place's name they would mislead.
     const unanswered = videos.length === 0 && (request.loading || request.failure !== null);

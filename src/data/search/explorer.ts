@@ -167,7 +167,7 @@ export function createExplorer(
     },
 
     loadMore() {
-      if (latest?.done) ask(latest.subject, 'nextPage');
+      if (latest && !results().loading) ask(latest.subject, 'nextPage');
     },
 
     retry,

@@ -47,12 +47,10 @@ export function createInquirer(
 
     async function searchIfUncovered(): Promise<YouTubeFailure | null> {
       const question = panQuestion(filters);
-      if (!question || !view || !circle || coversView(known, view)) return null;
-      const underWay = searcher.underWayNear(circle);
-      if (underWay.length > 0) {
-        const failure = await waitFor(() => underWay);
-        if (failure || coversView(known, view)) return failure;
-      }
+      if (!question || !view || !circle) return null;
+      const failure = await waitFor(() => searcher.underWayNear(circle));
+      if (coversView(known, view)) return null;
+      if (failure) return failure;
       const pause = await cache.pause.get();
       return pause ? pause.failure : waitFor(() => [searcher.search({ question, circle })]);
     }
