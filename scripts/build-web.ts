@@ -1,5 +1,4 @@
-// Usage: npm run build:web [-- folder [options of expo export]]
-// Writes the release web build, ready for a static host.
+// Usage: npm run build:web [-- folder]. Writes the release web build, ready for a static host.
 import { loadProjectEnv } from '@expo/env';
 import { execFileSync } from 'node:child_process';
 import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
@@ -13,7 +12,7 @@ const ASSOCIATIONS = [
   { file: 'assetlinks.json', setting: 'ANDROID_CERT_SHA256', create: androidAssociation },
 ];
 
-const [folder = 'dist', ...exportOptions] = process.argv.slice(2);
+const folder = process.argv[2] ?? 'dist';
 loadProjectEnv(process.cwd(), { mode: 'production' });
 const { env } = process;
 
@@ -27,15 +26,7 @@ const associations = ASSOCIATIONS.flatMap(({ file, setting, create }) => {
 
 execFileSync(
   process.execPath,
-  [
-    require.resolve('expo/bin/cli'),
-    'export',
-    '--platform',
-    'web',
-    '--output-dir',
-    folder,
-    ...exportOptions,
-  ],
+  [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
   { stdio: 'inherit' },
 );
 
