@@ -29,13 +29,20 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    'src/root\\.tsx$': ['babel-jest', { plugins: ['./test/support/native/require-context.js'] }],
+  },
+  setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.ts'],
   testMatch: ['**/*.test.tsx'],
 });
 
 module.exports = {
+  // The first render of the app compiles every screen.
+  testTimeout: 120_000,
   projects: [
-    { ...shared, displayName: 'unit', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
+    { ...shared, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/test/release/*'] },
+    { ...shared, displayName: 'release', testMatch: ['**/test/release/*.test.ts'] },
     phone('ios'),
     phone('android'),
   ],
