@@ -14,7 +14,7 @@ export interface Pin extends LatLng, Partial<VideoMarks> {
 /** One pin for each located video, sorted by id so that re-sorting a list regroups nothing. */
 export function toPins(
   videos: readonly (VideoSummary & Categorisable)[],
-  marksOf?: (videoId: string) => VideoMarks,
+  marksOf?: (videoId: string) => VideoMarks | undefined,
 ): Pin[] {
   const pins = new Map<string, Pin>();
   for (const video of videos.filter(isLocated)) {
