@@ -12,7 +12,7 @@ import { readTowns } from '../../scripts/gazetteer/towns';
 type Atlas = Topology<{ countries: GeometryCollection }>;
 
 /** The fame that a town needs to be named at each zoom, from 0. */
-const FAME_BY_ZOOM = [Infinity, 100, 94, 86, 79, 72, 65, 58, 52, 46, 41, 36];
+const FAME_BY_ZOOM = [Infinity, 96, 90, 84, 78, 72, 65, 58, 52, 46, 41, 36];
 
 /** The atlas's lines jump from 180 to -180, which a flat map would draw right across the world. */
 function unwrap(line: Position[]): Position[] {

@@ -44,7 +44,7 @@ function basemapStyle(origin: string, scheme: MapScheme): StyleSpecification {
         type: 'line',
         source: 'grid',
         'source-layer': 'grid',
-        paint: { 'line-color': line, 'line-opacity': 0.2 },
+        paint: { 'line-color': line, 'line-opacity': 0.15 },
       },
       {
         id: 'coasts',

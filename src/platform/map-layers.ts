@@ -66,7 +66,8 @@ export function sceneLayers(scheme: MapScheme): SceneLayer[] {
           ['literal', [2 * DIGIT_PIXELS, 0]],
         ],
         'icon-allow-overlap': true,
-        'icon-padding': 0,
+        // Or a town's name would vanish as soon as it had videos.
+        'icon-ignore-placement': true,
         'symbol-z-order': 'source',
       },
     },

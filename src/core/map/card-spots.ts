@@ -24,10 +24,7 @@ export const CARD_ANCHORS: readonly Point[] = [
   { x: 0.5, y: 0 },
   { x: 0, y: 0.5 },
   { x: 1, y: 0.5 },
-  { x: 0.1, y: 1 },
-  { x: 0.9, y: 1 },
-  { x: 0.1, y: 0 },
-  { x: 0.9, y: 0 },
+  ...[0.3, 0.7, 0.1, 0.9].flatMap((x) => [1, 0].map((y) => ({ x, y }))),
 ];
 
 export function cardBox(anchor: Point, card: Size): CardFrame['box'] {

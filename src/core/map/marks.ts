@@ -24,7 +24,7 @@ export interface Marks<S extends Stop = Stop> {
 }
 
 /** Pins nearer than this, in points, become a cluster. Of stops, only the first is drawn. */
-export const GROUP_RADIUS = { pins: 44, stops: 14 };
+export const GROUP_RADIUS = { pins: 44, stops: 7 };
 
 interface Sprite {
   image: MarkImage;

@@ -44,6 +44,8 @@ const MAX_SHARE_OF_MAP = 0.25;
 /** Keeps placing linear in the number of pins. */
 const MAX_CANDIDATES = 24;
 const SPACING = 8;
+/** The map provider's logo and attribution, at the bottom left of the free map. */
+const CREDITS: Size = { width: 300, height: 32 };
 
 function grow({ x, y, width, height }: Rect, by: number): Rect {
   return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
@@ -74,7 +76,8 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
   const room = Math.floor((free.width * free.height * MAX_SHARE_OF_MAP) / cardArea);
   const formerAnchors = new Map(previous.map(({ id, anchor }) => [id, anchor]));
   const markRects = [...pins, ...stops].map((mark) => pinRect(project(view, mark)));
-  const taken = [...controls];
+  const credits = { ...CREDITS, x: insets.left, y: view.height - insets.bottom - CREDITS.height };
+  const taken = [...controls, credits];
   // The marker stands on its point, where a pin is centred on its own.
   if (marker) taken.push(grow(pinRect(project(view, marker)), 20));
 
