@@ -1,3 +1,5 @@
+import { parse, toSeconds } from 'iso8601-duration';
+
 import type { Circle, LatLng } from '@/core/geo';
 
 export interface Video {
@@ -59,6 +61,10 @@ export interface Catalogue {
 
 export function uploadsPlaylistId(channelId: string): string {
   return `UU${channelId.replace(/^UC/, '')}`;
+}
+
+export function lengthInSeconds({ duration }: Video): number {
+  return toSeconds(parse(duration), new Date(0));
 }
 
 export function newestFirst(a: Video, b: Video): number {

@@ -6,6 +6,7 @@ import { answer, type ResourceName } from './api/answer';
 import { ApiError, ERRORS } from './api/errors';
 import type { World } from './api/resource';
 import { withCamRestarts } from './cam-restarts';
+import type { Catalogue } from './catalogue';
 import { withEdits, type Edits } from './edits';
 import { createInterceptions, type Interceptions, type LoggedRequest } from './interceptions';
 import { createListedCatalogue, type PlaylistSpec, type VideoSpec } from './listed-catalogue';
@@ -33,6 +34,7 @@ export interface StandInOptions extends Partial<Conditions> {
   apiKey?: string;
   /** Restricts the key to callers that send these headers. */
   requiredHeaders?: Record<string, string>;
+  /** In place of addresses at i.ytimg.com. */
   thumbnailUrl?: World['thumbnailUrl'];
 }
 
@@ -41,6 +43,8 @@ export interface YouTubeStandIn extends Edits, Interceptions {
   /** Every call so far, oldest first. */
   requests: LoggedRequest[];
   requestsTo: (resource: ResourceName) => LoggedRequest[];
+  /** What the stand-in knows of a video, with no call logged. */
+  video: Catalogue['video'];
   set: (conditions: Partial<Conditions>) => void;
   /** Ends every live stream, and starts each again under a new id. */
   restartAllStreams: () => void;
@@ -62,7 +66,7 @@ export function createYouTubeStandIn({
   now = () => Date.now(),
   apiKey,
   requiredHeaders = {},
-  thumbnailUrl = (videoId, file) => `https://i.ytimg.com/vi/${videoId}/${file}`,
+  thumbnailUrl,
   ...initial
 }: StandInOptions = {}): YouTubeStandIn {
   const conditions = { ...USUAL, ...initial };
@@ -106,6 +110,7 @@ export function createYouTubeStandIn({
     ...edits,
     ...interceptions,
     restartAllStreams,
+    video: catalogue.video,
     fetch,
     requests,
     requestsTo: (resource) => requests.filter((request) => request.resource === resource),

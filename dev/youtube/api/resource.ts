@@ -9,7 +9,7 @@ export interface World {
   untidy: boolean;
   ignoresOrder: boolean;
   ignoresDates: boolean;
-  thumbnailUrl: (videoId: string, file: string) => string;
+  thumbnailUrl?: (videoId: string) => string;
 }
 
 export type Item = { kind: string; id: unknown } & Record<string, unknown>;

@@ -1,6 +1,4 @@
-import { parse, toSeconds } from 'iso8601-duration';
-
-import { newestFirst, type Video } from '../catalogue';
+import { lengthInSeconds, newestFirst, type Video } from '../catalogue';
 import type { Params, World } from './resource';
 import { readCircle } from './search-params';
 import { matcherFor } from './words';
@@ -16,8 +14,8 @@ const ORDERS: Record<string, (a: Video, b: Video) => number> = {
   title: (a, b) => a.title.localeCompare(b.title),
 };
 
-function lengthOf({ duration }: Video): string {
-  const minutes = toSeconds(parse(duration)) / 60;
+function lengthOf(video: Video): string {
+  const minutes = lengthInSeconds(video) / 60;
   if (minutes < 4) return 'short';
   return minutes <= 20 ? 'medium' : 'long';
 }

@@ -18,10 +18,11 @@ export function thumbnailsOf(
 ): object {
   if (!video?.hasThumbnails || video.isPrivate) return {};
   const suffix = video.broadcast === 'live' ? '_live' : '';
+  const ownUrl = world.thumbnailUrl?.(video.id);
   return Object.fromEntries(
     SIZES.slice(0, sizes).map(([name, file, width, height]) => [
       name,
-      { url: world.thumbnailUrl(video.id, `${file}${suffix}.jpg`), width, height },
+      { url: ownUrl ?? `https://i.ytimg.com/vi/${video.id}/${file}${suffix}.jpg`, width, height },
     ]),
   );
 }
