@@ -16,12 +16,15 @@ const DailySearchLimitSchema = v.object({
 
 const BY_REASON = new Map<string | undefined, YouTubeFailure>([
   ['rateLimitExceeded', 'burst'],
+  ['userRateLimitExceeded', 'burst'],
   ['quotaExceeded', 'unitsSpent'],
+  ['dailyLimitExceeded', 'unitsSpent'],
   ['keyInvalid', 'badKey'],
   ['forbidden', 'restrictedKey'],
   ['accessNotConfigured', 'apiDisabled'],
   ['playlistNotFound', 'playlistNotFound'],
   ['playlistItemsNotAccessible', 'playlistPrivate'],
+  ['playlistForbidden', 'playlistPrivate'],
 ]);
 
 /** Names the failure. The service's own message can hold HTML, so it goes no further than here. */

@@ -4,7 +4,7 @@ import { chunk } from '@/core/chunk';
 import type { Clock } from '@/core/freshness';
 import type { PlaylistRef } from '@/core/playlist';
 import type { VideoDetails, VideoSummary } from '@/core/video';
-import { failureOf } from '@/core/youtube-failure';
+import { failureOf, YouTubeError } from '@/core/youtube-failure';
 import { YouTubeIdSchema } from '@/core/youtube-id';
 import type { Connectivity } from '@/ports/device';
 import type { YouTubeAccess } from '@/ports/youtube';
@@ -41,7 +41,7 @@ export interface YouTubeClient {
   channel: (channelId: string) => Promise<{ title: string; uploadsPlaylistId: string } | null>;
 }
 
-const IdentifiedSchema = v.object({ id: v.string() });
+const IdentifiedSchema = orNull(v.object({ id: YouTubeIdSchema }));
 const SearchRowSchema = v.object({ id: v.object({ videoId: YouTubeIdSchema }) });
 const PlaylistRowSchema = v.object({
   snippet: v.object({ resourceId: v.object({ videoId: YouTubeIdSchema }) }),
@@ -73,13 +73,16 @@ export function createYouTubeClient(
     const lookup: Lookup<T> = { found: [], gone: [] };
     for (const batch of chunk([...new Set(ids)], PAGE_SIZE)) {
       const body = await get(resource, { ...params, id: batch.join(',') }).catch((error) => {
-        if (failureOf(error) === 'notFound') return { items: [] };
-        throw error;
+        if (failureOf(error) !== 'notFound') throw error;
+        // A 404 doesn't say which of several ids it means, and "gone" leads to removal from Trails.
+        if (batch.length > 1) throw new YouTubeError('serverError');
+        return { items: [] };
       });
       const fetchedAt = new Date(now()).toISOString();
-      const answered = new Set(readPage(body, IdentifiedSchema).items.map(({ id }) => id));
+      const answered = new Set(readPage(body, IdentifiedSchema).items.map((item) => item?.id));
       lookup.found.push(...readPage(body, schema).items.map((item) => convert(item, fetchedAt)));
-      lookup.gone.push(...batch.filter((id) => !answered.has(id)));
+      // An item with no readable id could be any of those that seem to be missing.
+      if (!answered.has(undefined)) lookup.gone.push(...batch.filter((id) => !answered.has(id)));
     }
     return lookup;
   }

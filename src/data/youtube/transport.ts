@@ -20,24 +20,32 @@ function parseJson(text: string): unknown {
   }
 }
 
-async function download(access: YouTubeAccess, url: string): Promise<[number, unknown]> {
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+async function download(
+  { fetch, headers }: YouTubeAccess,
+  url: string,
+  signal: AbortSignal,
+): Promise<[number, unknown]> {
   try {
     // A platform's HTTP cache must not outlive our 24 hours.
-    const init: RequestInit = {
-      headers: access.headers,
-      cache: 'no-store',
-      signal: timeout.signal,
-    };
-    const response = await access.fetch(url, init);
+    const response = await fetch(url, { headers, cache: 'no-store', signal });
     return [response.status, parseJson(await response.text())];
   } catch {
-    // Hermes throws the same plain Error for both, so only our own timer can tell them apart.
-    throw new YouTubeError(timeout.signal.aborted ? 'timeout' : 'network');
-  } finally {
-    clearTimeout(timer);
+    throw new YouTubeError('network');
   }
+}
+
+/** Rejects by itself: in Hermes an abort looks just like a network failure. */
+function withTimeout<T>(work: (signal: AbortSignal) => Promise<T>): Promise<T> {
+  const controller = new AbortController();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new YouTubeError('timeout'));
+      controller.abort();
+    }, TIMEOUT_MS);
+    work(controller.signal)
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
 }
 
 export function createTransport(access: YouTubeAccess, connectivity: Connectivity): Transport {
@@ -45,11 +53,13 @@ export function createTransport(access: YouTubeAccess, connectivity: Connectivit
     if (!access.apiKey) throw new YouTubeError('missingKey');
     if (!connectivity.isOnline()) throw new YouTubeError('offline');
 
-    const query = new URLSearchParams();
+    // Google indents its JSON unless it is told not to.
+    const query = new URLSearchParams({ prettyPrint: 'false' });
     for (const [name, value] of Object.entries({ ...params, key: access.apiKey })) {
       if (value) query.set(name, value);
     }
-    const [status, body] = await download(access, `${API}/${resource}?${query.toString()}`);
+    const url = `${API}/${resource}?${query.toString()}`;
+    const [status, body] = await withTimeout((signal) => download(access, url, signal));
     if (status !== 200) throw new YouTubeError(classifyError(status, body));
     return body;
   };
