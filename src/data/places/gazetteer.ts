@@ -13,8 +13,8 @@ const DEFAULT_LIMIT = 8;
 /** More than this is a pasted paragraph, not a place. */
 const MAX_WORDS = 16;
 
-/** Even a single sight is shown with the streets around it. */
-const MIN_VIEW_KM = 2;
+/** A sight is shown with the streets around it, and a village with its countryside. */
+const MIN_VIEW_KM = { inTown: 2, elsewhere: 5 };
 
 /** Place search over the bundled file, which is opened at first use, and again if that failed. */
 export function createGazetteer(open: () => Promise<SqlFile>): PlaceSearch {
@@ -51,6 +51,6 @@ export function createGazetteer(open: () => Promise<SqlFile>): PlaceSearch {
 function toSuggestion(row: PlaceRow): PlaceSuggestion {
   const { name, kind, lat, lng, city, region, country, reachKm } = row;
   const radiusKm = isArea(kind) ? reachKm : null;
-  const viewKm = Math.max(MIN_VIEW_KM, reachKm);
+  const viewKm = Math.max(city ? MIN_VIEW_KM.inTown : MIN_VIEW_KM.elsewhere, reachKm);
   return { name, kind, lat, lng, city, region, country, radiusKm, viewKm };
 }
