@@ -1,4 +1,6 @@
+import { countOf, joinDetails } from './format';
 import { isLocated, type LatLng } from './geo';
+import type { Stop } from './map/marks';
 import type { NamedPlace } from './place';
 import type { PlaylistRef } from './playlist';
 import { routes } from './routes';
@@ -53,4 +55,21 @@ export function routeTo(entry: Entry & { startSec?: number | null }): string {
     case 'playlist':
       return routes.playlist(entry.refId);
   }
+}
+
+/** Those with a position, numbered by their place in the whole list. Ids are indexes. */
+export function stopsOf(entries: readonly Entry[]): Stop[] {
+  return entries.flatMap((entry, index) => {
+    const location = locationOf(entry);
+    return location ? { ...location, id: String(index), number: index + 1 } : [];
+  });
+}
+
+/** `3 videos · 1 place` */
+export function summarise(items: readonly Pick<Entry, 'kind'>[]): string {
+  const counts = (['video', 'place', 'playlist'] as const).map((kind) => {
+    const count = items.filter((item) => item.kind === kind).length;
+    return count > 0 && countOf(count, kind);
+  });
+  return joinDetails(...counts) || 'No items';
 }

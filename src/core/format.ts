@@ -37,3 +37,7 @@ export function formatCoordinates({ lat, lng }: LatLng): string {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function formatBytes(bytes: number): string {
+  return bytes < 999_500 ? `${Math.round(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
+}

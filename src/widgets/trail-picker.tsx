@@ -19,6 +19,8 @@ interface TrailPickerProps {
   title: string;
   /** Trails that hold the item already. */
   tickedIds?: readonly string[];
+  /** A Trail to leave out. */
+  exceptId?: string;
   onPick: (trail: Trail) => Promise<unknown>;
   onCreate: (name: string) => Promise<unknown>;
   onClose: () => void;
@@ -26,8 +28,8 @@ interface TrailPickerProps {
 
 /** Chooses a Trail, or names a new one. */
 export function TrailPicker(props: TrailPickerProps): ReactNode {
-  const { title, tickedIds = [], onPick, onCreate, onClose } = props;
-  const trails = useTrails().data ?? [];
+  const { title, tickedIds = [], exceptId, onPick, onCreate, onClose } = props;
+  const trails = useTrails().data?.filter(({ id }) => id !== exceptId) ?? [];
   const [isNaming, setIsNaming] = useState(false);
   const hasPicked = useRef(false);
   const naming = usePrompt({

@@ -1,9 +1,17 @@
-import { cleanNote, refIdOf } from '@/core/trail';
+import { cleanNote, refIdOf, type Trail } from '@/core/trail';
 import type { ItemDraft } from '@/core/trail-draft';
 import type { Query } from '@/ports/sql';
 
 import { timestamp, type LibraryDependencies } from './dependencies';
-import { deleteRow, insertRow, requireItem, toRow, touchTrail, type ItemRow } from './trail-rows';
+import {
+  deleteRow,
+  insertRow,
+  insertTrail,
+  requireItem,
+  toRow,
+  touchTrail,
+  type ItemRow,
+} from './trail-rows';
 
 /** Each change is one transaction. One that a rule forbids throws a `Refusal` and changes nothing. */
 export interface TrailItemStore {
@@ -18,6 +26,7 @@ export interface TrailItemStore {
   move: (itemId: string, position: number) => Promise<void>;
   /** To the end of another Trail, with its note and start time. */
   moveToTrail: (itemId: string, trailId: string) => Promise<void>;
+  moveToNewTrail: (itemId: string, name: string) => Promise<Trail>;
   setNote: (itemId: string, note: string) => Promise<void>;
   setStart: (itemId: string, startSec: number | null) => Promise<void>;
   /**
@@ -88,6 +97,15 @@ export function createTrailItemStore({ db, now, newId }: LibraryDependencies): T
         await touch(query, trailId);
         await deleteRow(query, row);
         await insertRow(query, trailId, row);
+      }),
+
+    moveToNewTrail: (itemId, name) =>
+      change(itemId, async (query, row) => {
+        const at = timestamp(now);
+        const trail = await insertTrail(query, { id: newId(), name, createdAt: at, updatedAt: at });
+        await deleteRow(query, row);
+        await insertRow(query, trail.id, row);
+        return trail;
       }),
 
     setNote: (itemId, note) =>

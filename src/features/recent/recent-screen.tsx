@@ -1,15 +1,15 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { SectionList } from 'react-native';
 
 import { groupByDay } from '@/core/days';
-import { routeTo, titleOf } from '@/core/entry';
+import { titleOf } from '@/core/entry';
 import { routes } from '@/core/routes';
 import type { RecentActivity } from '@/data/library/recent';
 import { useServices } from '@/hooks/services';
-import { useIsForeground } from '@/hooks/use-is-foreground';
+import { useIsInView } from '@/hooks/use-is-in-view';
 import { useRecent } from '@/hooks/use-recent';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
@@ -17,6 +17,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { EntryCard } from '@/ui/entry-card';
 import { IconButton } from '@/ui/icon-button';
 import { ListFooter } from '@/ui/list-footer';
+import { openEntry } from '@/ui/open-entry';
 import { Pending } from '@/ui/pending';
 import { Screen } from '@/ui/screen';
 import { SectionHeading } from '@/ui/section-heading';
@@ -28,7 +29,7 @@ function RecentRow({ entry }: { entry: RecentActivity }): ReactNode {
   return (
     <EntryCard
       entry={entry}
-      onPress={() => router.navigate(routeTo(entry))}
+      onPress={() => openEntry(entry)}
       trailing={
         <IconButton
           label={`Clear ${titleOf(entry)}`}
@@ -44,8 +45,7 @@ function RecentRow({ entry }: { entry: RecentActivity }): ReactNode {
 function RecentList({ entries }: { entries: RecentActivity[] }): ReactNode {
   const { now } = useServices();
   // The tab stays mounted, so "Today" is worked out again whenever it comes back into view.
-  useIsFocused();
-  useIsForeground();
+  useIsInView();
 
   if (entries.length === 0) {
     return (

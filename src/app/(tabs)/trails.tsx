@@ -1,0 +1,1 @@
+export { TrailsScreen as default } from '@/features/trails/trails-screen';

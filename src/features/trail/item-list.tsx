@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Play from 'lucide-react-native/icons/play';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { stopsOf, summarise } from '@/core/entry';
+import { routes } from '@/core/routes';
+import type { TrailWithItems } from '@/core/trail';
+import { useListSelection } from '@/hooks/use-list-selection';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { space } from '@/ui/theme';
+import { MapHeader } from '@/widgets/map-header';
+
+import { useItemMenu } from './item-menu';
+import { ItemRow } from './item-row';
+import { useTrailEdits } from './use-trail-edits';
+
+function NoItems(): ReactNode {
+  return (
+    <EmptyState
+      icon={MapPinPlus}
+      title="Nothing in this Trail yet"
+      message="Open a video, a place or a playlist, and choose Save to Trail."
+    >
+      <Button
+        label="Explore the Map"
+        kind="primary"
+        onPress={() => router.dismissTo(routes.map())}
+      />
+    </EmptyState>
+  );
+}
+
+interface ItemListProps {
+  trail: TrailWithItems;
+  onPlay: () => void;
+  onShare: () => void;
+}
+
+export function ItemList({ trail, onPlay, onShare }: ItemListProps): ReactNode {
+  const edits = useTrailEdits(trail.items);
+  const { items } = edits;
+  const menu = useItemMenu(edits);
+  const { selected, select, listProps } = useListSelection(items);
+  const stops = useMemo(() => stopsOf(items), [items]);
+  const hasVideos = items.some(({ kind }) => kind === 'video');
+  // Up and down only, which leaves sideways to the rows' swipes and to Back.
+  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]).failOffsetX([-8, 8]), []);
+
+  return (
+    <>
+      <ReorderableList
+        {...listProps}
+        data={items}
+        keyExtractor={({ id }) => id}
+        panGesture={pan}
+        onReorder={({ from, to }) => edits.move(from, to)}
+        initialNumToRender={6}
+        windowSize={5}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={NoItems}
+        ListHeaderComponent={
+          <MapHeader
+            title={trail.name}
+            summary={summarise(items)}
+            credited={items.some(({ kind }) => kind !== 'place')}
+            map={{ stops, onStopPress: ({ number }) => select(number - 1) }}
+          >
+            {hasVideos && <Button label="Play Trail" icon={Play} kind="primary" onPress={onPlay} />}
+            {items.length > 0 && <Button label="Share" icon={Share} onPress={onShare} />}
+          </MapHeader>
+        }
+        renderItem={({ item, index }) => (
+          <ItemRow
+            item={item}
+            number={index + 1}
+            selected={item === selected}
+            onMenu={menu.open}
+            onRemove={edits.remove}
+          />
+        )}
+      />
+      {menu.dialog}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingBottom: space.xl } });
