@@ -1,0 +1,1 @@
+export { ChannelScreen as default } from '@/features/playlist/channel-screen';
