@@ -28,7 +28,8 @@ for (const [name, answers] of Object.entries(EXPO_MODULES)) {
 }
 
 installOpSqlite();
-// The library's own mock leaves this event out.
+// The library's own mock leaves these out.
+NativeModules.RNMBXModule.setAccessToken.mockImplementation(async (token: string) => token);
 NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError';
 NativeModules.RNCWebViewModule = { shouldStartLoadWithLockIdentifier: jest.fn() };
 
