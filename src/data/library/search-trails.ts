@@ -50,7 +50,7 @@ const ITEM_TEXT =
 
 /** Trails by name, and their items by title and note. Every word must occur, in any order. */
 export async function searchTrails(
-  { db, now }: LibraryDependencies,
+  { db, now }: Pick<LibraryDependencies, 'db' | 'now'>,
   typed: string,
 ): Promise<TrailMatches> {
   const globs = toGlobs(typed);
