@@ -1,4 +1,7 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+
+import type { Unsubscribe } from '@/core/signal';
 
 const light = {
   ground: '#FFFFFF',
@@ -55,8 +58,15 @@ export const typography = {
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '700', fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;
 
+function subscribeToScheme(listener: () => void): Unsubscribe {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** Not `useColorScheme`: on web it subscribes afresh at each render, and so can miss a change. */
 export function useScheme(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useSyncExternalStore(subscribeToScheme, Appearance.getColorScheme);
+  return scheme === 'dark' ? 'dark' : 'light';
 }
 
 export function useColors(): Colors {
