@@ -3,6 +3,7 @@ import type { FeatureCollection } from 'geojson';
 import { NativeModules } from 'react-native';
 
 import type { LatLng } from '@/core/geo';
+import type { SceneSource } from '@/core/map/scene';
 import type { Camera } from '@/core/map/view';
 
 import { layOut, nativeViews } from './views';
@@ -59,7 +60,7 @@ export function driveMapbox() {
     emit: (event: 'DidFinishLoadingStyle' | 'MapLoadingError' | 'MapIdle') =>
       onMap(() => fire('onMapChange', {}, event)),
     /** What the app has handed to that source of the map. */
-    features(sourceId: string): FeatureCollection['features'] {
+    features(sourceId: SceneSource): FeatureCollection['features'] {
       const source = nativeViews('RNMBXShapeSource').findLast(({ props }) => props.id === sourceId);
       return JSON.parse(source?.props.shape).features;
     },

@@ -30,7 +30,9 @@ for (const [name, answers] of Object.entries(EXPO_MODULES)) {
 installOpSqlite();
 // The library's own mock leaves these out.
 NativeModules.RNMBXModule.setAccessToken.mockImplementation(async (token: string) => token);
-NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError';
+for (const event of ['CameraChanged', 'MapLoadingError']) {
+  NativeModules.RNMBXModule.EventTypes[event] = event;
+}
 NativeModules.RNCWebViewModule = { shouldStartLoadWithLockIdentifier: jest.fn() };
 
 beforeEach(() => {
