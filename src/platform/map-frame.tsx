@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { NO_INSETS } from '@/core/map/fit';
 import type { Size } from '@/core/map/view';
 import type { MapProps } from '@/ports/map';
 import { MAP_COLORS } from '@/ui/map-colors';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 
 interface MapFrameProps extends Pick<MapProps, 'scheme' | 'insets'> {
   /** Why there is no map, and what to do about it. */
@@ -21,10 +23,9 @@ export function MapFrame({
   onSize,
   children,
 }: MapFrameProps): ReactElement {
-  const { land, ink } = MAP_COLORS[scheme];
   return (
     <View
-      style={[styles.frame, { backgroundColor: land }]}
+      style={[styles.frame, { backgroundColor: MAP_COLORS[scheme].land }]}
       onLayout={({ nativeEvent: { layout } }) =>
         onSize({ width: layout.width, height: layout.height })
       }
@@ -32,7 +33,7 @@ export function MapFrame({
       {children}
       {notice !== null && (
         <View style={[styles.notice, insets]}>
-          <Text role="alert" style={[styles.words, { color: ink }]}>
+          <Text role="alert" centered>
             {notice}
           </Text>
         </View>
@@ -43,6 +44,10 @@ export function MapFrame({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  notice: { position: 'absolute', alignItems: 'center', justifyContent: 'center', padding: 24 },
-  words: { maxWidth: 360, fontSize: 16, lineHeight: 22, textAlign: 'center' },
+  notice: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+  },
 });

@@ -1,9 +1,4 @@
-import {
-  VectorTileSource,
-  type GeoJSONSource,
-  type Map as MapLibre,
-  type StyleSpecification,
-} from 'maplibre-gl';
+import type { GeoJSONSource, Map as MapLibre, StyleSpecification } from 'maplibre-gl';
 
 import type { BasemapHealth } from '@/core/map/basemap-health';
 import { SCENE_SOURCES, type Scene } from '@/core/map/scene';
@@ -44,13 +39,24 @@ export function createPainter(
   let wanted = first;
   let sent: Picture | null = null;
 
-  function loadBasemap(): void {
+  function showPlain(): void {
+    map.setStyle(withScene(plainStyle(wanted.scheme), wanted));
+  }
+
+  function loadBasemap(afterwards?: (style: StyleSpecification) => void): void {
     map.setStyle(styles[wanted.scheme] as string | StyleSpecification, {
       transformStyle(_previous, next) {
         health.arrived();
+        if (afterwards) queueMicrotask(() => afterwards(next));
         return withScene(next, wanted);
       },
     });
+  }
+
+  /** Takes the sources out and puts them back: `refreshTiles` never ends for a tile that failed. */
+  function reloadTiles(style: StyleSpecification): void {
+    showPlain();
+    map.setStyle(withScene(style, wanted));
   }
 
   function send(): void {
@@ -78,21 +84,14 @@ export function createPainter(
     if (tile && !isSceneSource(sourceId)) health.arrived();
   });
   map.once('style.load', send);
-  map.setStyle(withScene(plainStyle(first.scheme), first));
+  showPlain();
 
   return {
     paint(picture) {
       wanted = picture;
       if (sent) send();
     },
-    retryBasemap() {
-      for (const id of Object.keys(map.getStyle().sources)) {
-        const source = map.getSource(id);
-        // Its list of tiles may be what failed.
-        if (source instanceof VectorTileSource && source.url) source.setUrl(source.url);
-        else if (!isSceneSource(id)) map.refreshTiles(id);
-      }
-      loadBasemap();
-    },
+    // The tiles that we hold are given up only once their host has answered.
+    retryBasemap: () => loadBasemap(reloadTiles),
   };
 }
