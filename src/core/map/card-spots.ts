@@ -54,6 +54,7 @@ export function pinRect({ x, y }: Point): Rect {
 /** In whole square points, so that a rounding error is no overlap. */
 export function overlapArea(a: Rect, b: Rect): number {
   const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
+  if (width <= 0) return 0;
   const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
-  return Math.round(Math.max(0, width) * Math.max(0, height));
+  return Math.round(width * Math.max(0, height));
 }

@@ -85,12 +85,14 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
     const { id, lat, lng } = pin;
     const point = project(view, pin);
     const former = formerAnchors.get(id);
+    const reach = grow(pinRect(point), Math.max(cardSize.width, cardSize.height) + 2 * SPACING);
+    const neighbours = markRects.filter((mark) => overlapArea(mark, reach) > 0);
     return (former ? [former, ...CARD_ANCHORS] : CARD_ANCHORS).map((anchor) => {
       const rect = cardRect(point, anchor, cardSize);
       return {
         card: { id, pin, position: { lat, lng }, anchor, box: cardBox(anchor, cardSize), rect },
         clash: cardArea - overlapArea(rect, free) + totalOverlap(rect, taken),
-        hidden: totalOverlap(rect, markRects),
+        hidden: totalOverlap(rect, neighbours),
       };
     });
   }
