@@ -1,10 +1,8 @@
 import type { Catalogue, Video } from './catalogue';
+import { siblingId } from './pictures/picture';
 
-/** A cam's later ids are its first one rotated, so one that was saved still opens after a reload. */
-function rotate(id: string, places: number): string {
-  const cut = places % id.length;
-  return id.slice(cut) + id.slice(0, cut);
-}
+/** A cam's later ids follow from its first, so one that was saved still opens after a reload. */
+const RESTARTS_BEFORE_RELOAD = 10;
 
 /** Restarts every cam without listing them, which a worldwide catalogue is too large for. */
 export function withCamRestarts(base: Catalogue): {
@@ -15,7 +13,7 @@ export function withCamRestarts(base: Catalogue): {
 
   function stream(cam: Video, number: number): Video {
     const broadcast = number < restarts ? 'completed' : 'live';
-    return { ...cam, id: rotate(cam.id, number), broadcast };
+    return { ...cam, id: siblingId(cam.id, number), broadcast };
   }
 
   const current = (video: Video): Video =>
@@ -24,8 +22,8 @@ export function withCamRestarts(base: Catalogue): {
   const catalogue: Catalogue = {
     playlist: base.playlist,
     video(id) {
-      for (let number = 0; number < id.length; number++) {
-        const first = base.video(rotate(id, -number));
+      for (let number = 0; number <= restarts + RESTARTS_BEFORE_RELOAD; number++) {
+        const first = base.video(siblingId(id, -number));
         if (first?.broadcast === 'live') return stream(first, number);
         if (first && number === 0) return first;
       }

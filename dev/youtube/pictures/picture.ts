@@ -57,3 +57,10 @@ export function idShowing({ scene, light }: Picture, ending: string): string {
   const noise = hash(ending) % (PICTURES * 1000);
   return toDigits(PICTURES * 2000 - noise + code, PREFIX) + ending;
 }
+
+/** Another id that stands for the same picture. The opposite steps lead back. */
+export function siblingId(id: string, steps: number): string {
+  const prefix = id.slice(0, PREFIX);
+  const moved = 64 ** PREFIX + fromDigits(prefix) + steps * PICTURES;
+  return toDigits(moved, prefix.length) + id.slice(PREFIX);
+}
