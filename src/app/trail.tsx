@@ -1,0 +1,1 @@
+export { SharedTrailScreen as default } from '@/features/shared-trail/shared-trail-screen';
