@@ -13,6 +13,7 @@ export const PLACE_KINDS = [
   'desert',
   'lake',
   'sea',
+  'park',
   'area',
 ] as const;
 

@@ -173,6 +173,17 @@ describe('extents', () => {
     }
   });
 
+  test.each([
+    ['Iceland', 'country'],
+    ['Bavaria', 'region'],
+    ['Yosemite', 'park'],
+    ['Lake Como', 'lake'],
+    ['Isle of Skye', 'island'],
+    ['Black Sea', 'sea'],
+  ])('%s is of the kind %s, with a radius', async (name, kind) => {
+    expect(await first(name)).toMatchObject({ kind, radiusKm: expect.any(Number) });
+  });
+
   test('the view widens from a sight to a city to a country', async () => {
     const [sight, city, country] = await Promise.all(['louvre', 'paris', 'france'].map(first));
     expect(sight!.viewKm).toBeLessThan(city!.viewKm);
@@ -214,7 +225,7 @@ describe('the file', () => {
     expect(counts.town).toBeGreaterThan(100_000);
     expect(counts.country).toBeGreaterThan(245);
     expect(counts.region).toBeGreaterThan(3500);
-    expect(counts.landmark + counts.area).toBeGreaterThan(2000);
+    expect(counts.landmark + counts.park + counts.area).toBeGreaterThan(2000);
     expect(statSync(GAZETTEER_PATH).size).toBeLessThan(20_000_000);
   });
 

@@ -11,6 +11,7 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import Store from 'lucide-react-native/icons/store';
 import Sun from 'lucide-react-native/icons/sun';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
+import Trees from 'lucide-react-native/icons/trees';
 
 import { joinDetails } from '@/core/format';
 import type { PlaceKind } from '@/core/places/kinds';
@@ -32,6 +33,7 @@ const KINDS: Record<PlaceKind, { label: string; icon: LucideIcon }> = {
   desert: { label: 'Desert', icon: Sun },
   lake: { label: 'Lake', icon: Sailboat },
   sea: { label: 'Sea', icon: Sailboat },
+  park: { label: 'Park', icon: Trees },
   area: { label: 'Area', icon: Signpost },
 };
 
