@@ -1,27 +1,24 @@
+import { countByKind } from '@/core/files/count-by-kind';
 import { placesFile, type ExportFormat } from '@/core/files/export-places';
-import { countOf } from '@/core/format';
-import type { ItemDraft, TrailDraft } from '@/core/trail-draft';
+import type { TrailDraft } from '@/core/trail-draft';
 import { useServices } from '@/hooks/services';
+import { useOneAtATime } from '@/hooks/use-one-at-a-time';
 import { showToast } from '@/ui/toast';
 
 /** Hands a Trail's places to the share sheet, or downloads them, and says what stayed behind. */
 export function useExportTrail(): (trail: TrailDraft, format: ExportFormat) => void {
   const { sharing } = useServices();
-
-  return (trail, format) => {
-    const count = (kind: ItemDraft['kind']): number =>
-      trail.items.filter((item) => item.kind === kind).length;
+  return useOneAtATime(async (trail, format) => {
+    const places = trail.items.filter(({ kind }) => kind === 'place');
+    const others = trail.items.filter(({ kind }) => kind !== 'place');
     const onlyPlaces = `${format.toUpperCase()} holds only places`;
-    if (count('place') === 0) return showToast(`${onlyPlaces}, and this Trail has none.`);
-
-    const exported = `Exported ${countOf(count('place'), 'place')}`;
-    const leftOut = (['video', 'playlist'] as const)
-      .filter(count)
-      .map((kind) => countOf(count(kind), kind))
-      .join(' and ');
-    sharing.shareFile(placesFile(trail, format)).then(
-      () => showToast(leftOut ? `${exported}. Left out ${leftOut}: ${onlyPlaces}.` : exported),
-      () => showToast("Couldn't make the file. Is the device's storage full?"),
-    );
-  };
+    if (places.length === 0) return showToast(`${onlyPlaces}, and this Trail has none.`);
+    try {
+      await sharing.shareFile(placesFile(trail, format));
+      const leftOut = others.length > 0 ? `. Left out ${countByKind(others)}: ${onlyPlaces}.` : '';
+      showToast(`Exported ${countByKind(places)}${leftOut}`);
+    } catch {
+      showToast("Couldn't make the file. Is the device's storage full?");
+    }
+  });
 }

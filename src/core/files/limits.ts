@@ -1,3 +1,6 @@
+import { countOf } from '@/core/format';
+import { Refusal } from '@/core/refusal';
+
 const MEGABYTE = 1024 * 1024;
 
 /** For another app's file, and for what a KMZ unpacks to. */
@@ -9,4 +12,16 @@ export const MAX_OWN_BYTES = 200 * MEGABYTE;
 
 export function inMegabytes(bytes: number): string {
   return `${Math.ceil((bytes / MEGABYTE) * 10) / 10} MB`;
+}
+
+export const FOREIGN_LIMITS = `${inMegabytes(MAX_FOREIGN_BYTES)} and ${countOf(MAX_FOREIGN_PLACES, 'place')}`;
+
+export function pastLimit(finding: string): Refusal {
+  return new Refusal(
+    `This file ${finding}. The limit for another app's file is ${FOREIGN_LIMITS}, so export it in smaller parts.`,
+  );
+}
+
+export function checkPlaceCount(count: number): void {
+  if (count > MAX_FOREIGN_PLACES) throw pastLimit(`holds ${countOf(count, 'place')}`);
 }

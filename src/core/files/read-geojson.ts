@@ -1,0 +1,112 @@
+import { readMapLink } from '@/core/links/map-link';
+import type { Place } from '@/core/place';
+
+import { descriptionToText } from './html-text';
+import { isPosition, spotAt, type FileRow, type PlaceList, type Spot } from './place-list';
+
+type Fields = Map<string, unknown>;
+
+const NOTE_FIELDS = [
+  'usercomment',
+  'description',
+  'desc',
+  'note',
+  'notes',
+  'comment',
+  'reviewtextpublished',
+];
+
+/** Takeout's own remark on a row at 0, 0, which is no note of the user's. */
+const NO_LOCATION = /^No location information is available/;
+
+/** Keys lose case and spacing, so `Google Maps URL` and `google_maps_url` are one. */
+function fieldsOf(value: unknown): Fields {
+  const entries = value && typeof value === 'object' ? Object.entries(value) : [];
+  return new Map(entries.map(([key, field]) => [key.toLowerCase().replace(/[\s_-]/g, ''), field]));
+}
+
+function textOf(value: unknown): string {
+  return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
+}
+
+function firstText(fields: Fields, ...keys: string[]): string {
+  return keys.map((key) => textOf(fields.get(key))).find(Boolean) ?? '';
+}
+
+const listOf = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
+const typeOf = (fields: Fields): string => firstText(fields, 'type').toLowerCase();
+const isFeature = (value: unknown): boolean => typeOf(fieldsOf(value)) === 'feature';
+
+/** Null for JSON of any other kind. */
+export function readGeoJson(json: unknown): PlaceList | null {
+  if (Array.isArray(json))
+    return json.some(isFeature) ? { title: '', rows: json.map(toRow) } : null;
+  if (isFeature(json)) return { title: '', rows: [toRow(json)] };
+  const root = fieldsOf(json);
+  const features = root.get('features');
+  if (Array.isArray(features)) return { title: firstText(root, 'name'), rows: features.map(toRow) };
+  return spotsOf(json).length > 0 ? { title: '', rows: [toRow({ geometry: json })] } : null;
+}
+
+function toRow(json: unknown): FileRow {
+  const feature = fieldsOf(json);
+  const properties = fieldsOf(feature.get('properties'));
+  const location = fieldsOf(properties.get('location'));
+  const stated = fieldsOf(location.get('geocoordinates') ?? properties.get('location'));
+  const linked = placeAt(firstText(properties, 'googlemapsurl', 'url'));
+
+  const spots = spotsOf(feature.get('geometry'));
+  const elsewhere = [
+    spotAt(stated.get('latitude'), stated.get('longitude')),
+    spotAt(linked.lat, linked.lng),
+  ].find(isPosition);
+  const address = firstText(properties, 'address') || firstText(location, 'address');
+  return {
+    name:
+      firstText(properties, 'name', 'title') ||
+      firstText(location, 'name', 'businessname') ||
+      (linked.name ?? ''),
+    address,
+    notes: notesOf(properties),
+    spots: elsewhere && spots.every((spot) => spot === 'noPosition') ? [elsewhere] : spots,
+  };
+}
+
+function notesOf(properties: Fields): string[] {
+  const notes = NOTE_FIELDS.map((key) => descriptionToText(firstText(properties, key)));
+  const tags = [properties.get('tags')]
+    .flat()
+    .map((tag) => textOf(tag) || firstText(fieldsOf(tag), 'name'))
+    .filter(Boolean);
+  if (tags.length > 0) notes.push(`Tags: ${tags.join(', ')}`);
+  return notes.filter((note) => !NO_LOCATION.test(note));
+}
+
+function placeAt(link: string): Partial<Place> {
+  if (!link) return {};
+  try {
+    const found = readMapLink(new URL(link));
+    return typeof found === 'string' ? { name: found } : (found ?? {});
+  } catch {
+    // The row is then reported as having no position.
+    return {};
+  }
+}
+
+function spotsOf(json: unknown): Spot[] {
+  const geometry = fieldsOf(json);
+  const isCollection = typeOf(geometry) === 'geometrycollection';
+  const parts = isCollection ? listOf(geometry.get('geometries')).map(fieldsOf) : [geometry];
+  return parts.flatMap((part): Spot | Spot[] => {
+    const type = typeOf(part);
+    if (type === 'point') return pointAt(part.get('coordinates'));
+    if (type === 'multipoint') return listOf(part.get('coordinates')).map(pointAt);
+    if (type.endsWith('linestring')) return 'line';
+    return type.endsWith('polygon') ? 'area' : [];
+  });
+}
+
+function pointAt(coordinates: unknown): Spot {
+  if (!Array.isArray(coordinates)) return coordinates ? 'badPosition' : 'noPosition';
+  return spotAt(coordinates[1], coordinates[0]);
+}
