@@ -5,7 +5,10 @@ const MEGABYTE = 1024 * 1024;
 
 /** For another app's file, and for what a KMZ unpacks to. */
 export const MAX_FOREIGN_BYTES = 20 * MEGABYTE;
-export const MAX_FOREIGN_PLACES = 10_000;
+const MAX_FOREIGN_PLACES = 10_000;
+
+/** XML elements or GeoJSON features. Each costs memory, and 20 MB has room for millions. */
+const MAX_ELEMENTS = 250_000;
 
 /** For writing as for reading, so that the app never makes a backup that it can't restore. */
 export const MAX_OWN_BYTES = 200 * MEGABYTE;
@@ -24,4 +27,11 @@ export function pastLimit(finding: string): Refusal {
 
 export function checkPlaceCount(count: number): void {
   if (count > MAX_FOREIGN_PLACES) throw pastLimit(`holds ${countOf(count, 'place')}`);
+}
+
+export function checkElementCount(count: number): void {
+  if (count <= MAX_ELEMENTS) return;
+  throw new Refusal(
+    `This file has more than ${countOf(MAX_ELEMENTS, 'element')}, which is too many to read. Export it in smaller parts.`,
+  );
 }

@@ -16,6 +16,9 @@ export interface ImportPlan {
   skipped: Skipped[];
 }
 
+/** A longer name ends in an ellipsis, and goes whole into the note. */
+const MAX_NAME_LENGTH = 200;
+
 type Skip = (reason: SkipReason, name: string) => void;
 
 export function planImport(lists: readonly PlaceList[]): ImportPlan {
@@ -41,12 +44,14 @@ function toItems(rows: readonly FileRow[], skip: Skip): ItemDraft[] {
   const found = new Map<string, { place: NamedPlace; notes: Set<string> }>();
   for (const row of rows) {
     const address = oneLine(row.address ?? '');
-    const name = oneLine(row.name) || address;
+    const title = oneLine(row.name) || address;
+    const name = title.length > MAX_NAME_LENGTH ? `${cut(title, MAX_NAME_LENGTH - 1)}…` : title;
     // A point beside an outline is its label, and stands for the whole row.
     const positions = row.spots.filter(isPosition);
     if (positions.length === 0) skip(reasonFor(row, address), name);
 
-    const remarks = [...(row.notes ?? []).map(tidyNote), address === name ? '' : address];
+    const unsaid = [title, address].filter((text) => text !== name);
+    const remarks = [...(row.notes ?? []).map(tidyNote), ...unsaid];
     const note = [...new Set(remarks)].filter(Boolean).join('\n');
     for (const position of positions) {
       const place = { name: name || formatCoordinates(position), ...position };
@@ -59,7 +64,7 @@ function toItems(rows: readonly FileRow[], skip: Skip): ItemDraft[] {
   return [...found.values()].map(({ place, notes }) => {
     const whole = [...notes].join('\n\n');
     if (whole.length > MAX_NOTE_LENGTH) skip('longNote', place.name);
-    const note = tidyNote(whole.slice(0, MAX_NOTE_LENGTH));
+    const note = cut(whole, MAX_NOTE_LENGTH);
     return { kind: 'place', place, ...(note ? { note } : {}) };
   });
 }
@@ -67,6 +72,12 @@ function toItems(rows: readonly FileRow[], skip: Skip): ItemDraft[] {
 function reasonFor({ spots: [spot] }: FileRow, address: string): SkipReason {
   if (typeof spot === 'string' && spot !== 'noPosition') return spot;
   return address ? 'addressOnly' : 'noPosition';
+}
+
+/** Never between the halves of a surrogate pair. */
+function cut(text: string, length: number): string {
+  const splitsPair = (text.codePointAt(length - 1) ?? 0) > 0xffff;
+  return text.slice(0, splitsPair ? length - 1 : length).trimEnd();
 }
 
 function tidyNote(text: string): string {

@@ -3,22 +3,14 @@ import { strFromU8 } from 'fflate';
 import { Refusal } from '@/core/refusal';
 
 import type { Backup } from './backup-file';
-import {
-  checkPlaceCount,
-  inMegabytes,
-  MAX_FOREIGN_BYTES,
-  MAX_OWN_BYTES,
-  pastLimit,
-} from './limits';
+import { inMegabytes, MAX_FOREIGN_BYTES, MAX_OWN_BYTES, pastLimit } from './limits';
 import { OWN_FORMAT } from './own-format';
 import type { PlaceList } from './place-list';
 import { planImport, type ImportPlan } from './plan-import';
 import { readGeoJson } from './read-geojson';
-import { readGpx } from './read-gpx';
-import { readKml } from './read-kml';
 import { readOwn } from './read-own';
+import { readXml } from './read-xml';
 import { isZip, unpackKmz } from './unpack-kmz';
-import { parseXml } from './xml';
 
 export type FileContent = ({ kind: 'trails' } & ImportPlan) | { kind: 'backup'; backup: Backup };
 
@@ -51,15 +43,15 @@ export async function readFile({ name, size, read }: UnreadFile): Promise<FileCo
   if (own)
     return own.kind === 'backup' ? own : { kind: 'trails', trails: [own.trail], skipped: [] };
   const list = readGeoJson(json);
-  if (!list) throw unknownFormat();
-  return fromLists([list], name);
+  return fromLists(list && [list], name);
 }
 
 function unknownFormat(): Refusal {
   return new Refusal(`This isn't a kind of file that the app reads. ${CHOOSE}`);
 }
 
-function fromLists(lists: readonly PlaceList[], fileName: string): FileContent {
+function fromLists(lists: readonly PlaceList[] | null, fileName: string): FileContent {
+  if (!lists) throw unknownFormat();
   const stem = fileName.replace(/\.\w+$/, '');
   const titled = lists.map(({ title, rows }) => ({ title: title || stem, rows }));
   return { kind: 'trails', ...planImport(titled) };
@@ -83,20 +75,8 @@ function parseJson(text: string): unknown {
   }
 }
 
-function readXml(texts: readonly string[], isPacked?: (href: string) => boolean): PlaceList[] {
-  // Counted in the text, since parsing is the slow part.
-  checkPlaceCount(texts.flatMap((text) => text.match(/<(\w+:)?(Point|wpt)[\s>]/g) ?? []).length);
-  return texts.map((text) => {
-    // A web page is seldom well-formed, and shouldn't be called a damaged map.
-    const root = /<(\w+:)?(kml|gpx)\b/.test(text) ? parseXml(text) : null;
-    if (root?.localName === 'kml') return readKml(root, isPacked);
-    if (root?.localName === 'gpx') return readGpx(root);
-    throw unknownFormat();
-  });
-}
-
 /** Organic Maps packs each list as a KML of its own, with a `doc.kml` that only links to them. */
-function readKmz(zip: Uint8Array): PlaceList[] {
+function readKmz(zip: Uint8Array): PlaceList[] | null {
   const files = unpackKmz(zip);
   if (files.size === 0) {
     throw new Refusal(

@@ -2,26 +2,20 @@ import { readMapLink } from '@/core/links/map-link';
 import type { Place } from '@/core/place';
 
 import { descriptionToText } from './html-text';
+import { checkElementCount, checkPlaceCount } from './limits';
 import { isPosition, spotAt, type FileRow, type PlaceList, type Spot } from './place-list';
 
 type Fields = Map<string, unknown>;
 
-const NOTE_FIELDS = [
-  'usercomment',
-  'description',
-  'desc',
-  'note',
-  'notes',
-  'comment',
-  'reviewtextpublished',
-];
+const NOTE_FIELDS = ['usercomment', 'note', 'notes', 'comment', 'reviewtextpublished'];
 
 /** Takeout's own remark on a row at 0, 0, which is no note of the user's. */
 const NO_LOCATION = /^No location information is available/;
 
 /** Keys lose case and spacing, so `Google Maps URL` and `google_maps_url` are one. */
 function fieldsOf(value: unknown): Fields {
-  const entries = value && typeof value === 'object' ? Object.entries(value) : [];
+  if (!value || typeof value !== 'object' || Array.isArray(value)) return new Map();
+  const entries = Object.entries(value);
   return new Map(entries.map(([key, field]) => [key.toLowerCase().replace(/[\s_-]/g, ''), field]));
 }
 
@@ -39,13 +33,18 @@ const isFeature = (value: unknown): boolean => typeOf(fieldsOf(value)) === 'feat
 
 /** Null for JSON of any other kind. */
 export function readGeoJson(json: unknown): PlaceList | null {
-  if (Array.isArray(json))
-    return json.some(isFeature) ? { title: '', rows: json.map(toRow) } : null;
-  if (isFeature(json)) return { title: '', rows: [toRow(json)] };
-  const root = fieldsOf(json);
-  const features = root.get('features');
-  if (Array.isArray(features)) return { title: firstText(root, 'name'), rows: features.map(toRow) };
-  return spotsOf(json).length > 0 ? { title: '', rows: [toRow({ geometry: json })] } : null;
+  const features = featuresOf(json);
+  if (!features) return null;
+  checkElementCount(features.length);
+  return { title: firstText(fieldsOf(json), 'name'), rows: features.map(toRow) };
+}
+
+function featuresOf(json: unknown): unknown[] | null {
+  if (Array.isArray(json)) return json.some(isFeature) ? json : null;
+  if (isFeature(json)) return [json];
+  const features = fieldsOf(json).get('features');
+  if (Array.isArray(features)) return features;
+  return spotsOf(json).length > 0 ? [{ geometry: json }] : null;
 }
 
 function toRow(json: unknown): FileRow {
@@ -73,7 +72,8 @@ function toRow(json: unknown): FileRow {
 }
 
 function notesOf(properties: Fields): string[] {
-  const notes = NOTE_FIELDS.map((key) => descriptionToText(firstText(properties, key)));
+  const notes = NOTE_FIELDS.map((key) => firstText(properties, key));
+  notes.push(descriptionToText(firstText(properties, 'description', 'desc')));
   const tags = [properties.get('tags')]
     .flat()
     .map((tag) => textOf(tag) || firstText(fieldsOf(tag), 'name'))
@@ -99,14 +99,15 @@ function spotsOf(json: unknown): Spot[] {
   const parts = isCollection ? listOf(geometry.get('geometries')).map(fieldsOf) : [geometry];
   return parts.flatMap((part): Spot | Spot[] => {
     const type = typeOf(part);
-    if (type === 'point') return pointAt(part.get('coordinates'));
-    if (type === 'multipoint') return listOf(part.get('coordinates')).map(pointAt);
+    const coordinates = part.get('coordinates');
     if (type.endsWith('linestring')) return 'line';
-    return type.endsWith('polygon') ? 'area' : [];
+    if (type.endsWith('polygon')) return 'area';
+    if (type !== 'multipoint') return coordinates ? pointAt(coordinates) : [];
+    checkPlaceCount(listOf(coordinates).length);
+    return listOf(coordinates).map(pointAt);
   });
 }
 
 function pointAt(coordinates: unknown): Spot {
-  if (!Array.isArray(coordinates)) return coordinates ? 'badPosition' : 'noPosition';
-  return spotAt(coordinates[1], coordinates[0]);
+  return Array.isArray(coordinates) ? spotAt(coordinates[1], coordinates[0]) : 'badPosition';
 }

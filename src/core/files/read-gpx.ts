@@ -1,7 +1,7 @@
 import type { Element } from '@xmldom/xmldom';
 
 import { spotAt, type FileRow, type PlaceList } from './place-list';
-import { childrenOf, findAll, proseIn, textIn } from './xml';
+import { childrenOf, findAll, proseIn, textIn } from './xml-elements';
 
 export function readGpx(root: Element): PlaceList {
   return {

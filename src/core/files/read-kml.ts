@@ -1,7 +1,7 @@
 import type { Element } from '@xmldom/xmldom';
 
 import { spotAt, type FileRow, type PlaceList, type Spot } from './place-list';
-import { childrenOf, findAll, proseIn, textIn } from './xml';
+import { childrenOf, findAll, proseIn, textIn } from './xml-elements';
 
 const FEATURES = ['Placemark', 'NetworkLink', 'GroundOverlay', 'PhotoOverlay', 'ScreenOverlay'];
 const GEOMETRIES = ['Point', 'LineString', 'LinearRing', 'Track', 'Polygon'];
