@@ -1,3 +1,4 @@
+import { Refusal } from '@/core/refusal';
 import { createSignal, type Unsubscribe } from '@/core/signal';
 import type { Query, SqlFile } from '@/ports/sql';
 
@@ -10,6 +11,22 @@ export interface Database {
   write: <T>(work: (query: Query) => Promise<T>) => Promise<T>;
   /** Fires after each committed write, in this tab or another. */
   onChange: (listener: () => void) => Unsubscribe;
+}
+
+export class DamagedDatabaseError extends Refusal {
+  constructor(cause: unknown) {
+    super(
+      "The file that holds your data is damaged. It has been left exactly as it is. To start again, or from a backup, clear the app's data or reinstall it.",
+      { cause },
+    );
+  }
+}
+
+/** By SQLite's own words, which are all that its three drivers have in common. */
+function nameDamage(error: unknown): never {
+  const isDamage =
+    /is not a database|image is malformed|malformed database|unsupported file format/;
+  throw isDamage.test(String(error)) ? new DamagedDatabaseError(error) : error;
 }
 
 async function inTransaction<T>(query: Query, work: (query: Query) => Promise<T>): Promise<T> {
@@ -32,7 +49,7 @@ export function createDatabase(file: SqlFile): Database {
   let tail: Promise<unknown> = Promise.resolve();
 
   const read: Database['read'] = (work) => {
-    const result = tail.then(() => file.withConnection(work));
+    const result = tail.then(() => file.withConnection(work)).catch(nameDamage);
     tail = result.catch(() => undefined);
     return result;
   };

@@ -1,7 +1,7 @@
 import { Refusal } from '@/core/refusal';
 import type { Query } from '@/ports/sql';
 
-import type { Database } from './database';
+import { DamagedDatabaseError, type Database } from './database';
 
 /** The statements that take a file from one version to the next. */
 export type Migration = readonly string[];
@@ -17,8 +17,15 @@ async function versionOf(query: Query): Promise<number> {
   return row?.user_version ?? 0;
 }
 
-/** Brings a file up to date in one transaction. A file from a later release is left untouched. */
+/** SQLite notices damage only in the pages that it reads, and would go on writing to the others. */
+async function requireIntact(query: Query): Promise<void> {
+  const [row] = await query<{ quick_check: string }>('SELECT * FROM pragma_quick_check LIMIT 1');
+  if (row?.quick_check !== 'ok') throw new DamagedDatabaseError(row?.quick_check);
+}
+
+/** Brings a file up to date in one transaction. One that is damaged or too new is left untouched. */
 export async function migrate(db: Database, migrations: readonly Migration[]): Promise<void> {
+  await db.read(requireIntact);
   if ((await db.read(versionOf)) === migrations.length) return;
   await db.write(async (query) => {
     // Read again, since another tab may have got here first.
