@@ -4,7 +4,6 @@ import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { stopsOf, summarise } from '@/core/entry';
@@ -18,6 +17,7 @@ import { MapHeader } from '@/widgets/map-header';
 
 import { useItemMenu } from './item-menu';
 import { ItemRow } from './item-row';
+import { useReorderProps } from './use-reorder-props';
 import { useTrailEdits } from './use-trail-edits';
 
 function NoItems(): ReactNode {
@@ -49,17 +49,14 @@ export function ItemList({ trail, onPlay, onShare }: ItemListProps): ReactNode {
   const { selected, select, listProps } = useListSelection(items);
   const stops = useMemo(() => stopsOf(items), [items]);
   const hasVideos = items.some(({ kind }) => kind === 'video');
-  // Up and down only, which leaves sideways to the rows' swipes and to Back.
-  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]).failOffsetX([-8, 8]), []);
+  const reorderProps = useReorderProps(edits.move);
 
   return (
     <>
       <ReorderableList
         {...listProps}
+        {...reorderProps}
         data={items}
-        keyExtractor={({ id }) => id}
-        panGesture={pan}
-        onReorder={({ from, to }) => edits.move(from, to)}
         initialNumToRender={6}
         windowSize={5}
         contentContainerStyle={styles.list}
