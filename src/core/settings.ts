@@ -8,6 +8,7 @@ export const AppSettingsSchema = v.object({
   adConsent: v.fallback(v.picklist(['unknown', 'granted', 'denied']), 'unknown'),
   filters: v.fallback(FilterSettingsSchema, DEFAULT_FILTERS),
   showTrailsOnMap: v.fallback(v.boolean(), false),
+  thumbnailsClearedAt: v.fallback(v.number(), 0),
 });
 
 export type AppSettings = v.InferOutput<typeof AppSettingsSchema>;

@@ -1,3 +1,5 @@
+import { isFresh, LIFETIME_MS } from '@/core/freshness';
+
 import type { Services } from './services';
 
 type Stores = Pick<Services, 'db' | 'cache' | 'thumbnails'>;
@@ -10,6 +12,18 @@ export async function cacheSizeInBytes({ cache, thumbnails }: Stores): Promise<n
 export async function clearCache({ cache, thumbnails }: Stores): Promise<void> {
   await cache.clear();
   await thumbnails?.clear();
+}
+
+/** A phone's image cache has no age limit of its own, and thumbnails come under the 30-day rule. */
+export async function expireThumbnails({
+  thumbnails,
+  settings,
+  now,
+}: Pick<Services, 'thumbnails' | 'settings' | 'now'>): Promise<void> {
+  const { thumbnailsClearedAt } = await settings.get();
+  if (!thumbnails || isFresh(thumbnailsClearedAt, LIFETIME_MS.metadata, now())) return;
+  await thumbnails.clear();
+  await settings.update({ thumbnailsClearedAt: now() });
 }
 
 /** Leaves the app as it was when first installed. */

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { expireThumbnails } from '@/data/storage';
 import { useServices } from '@/hooks/services';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -9,17 +10,18 @@ const ignoreFailure = (): void => undefined;
 
 /** Expires old data at launch and on each return to the app, and refreshes it whenever online. */
 export function useUpkeep(): void {
-  const { cache, upkeep } = useServices();
+  const services = useServices();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
 
   useEffect(() => {
     if (!isForeground) return;
-    cache.purge().catch(ignoreFailure);
-    upkeep.expire().catch(ignoreFailure);
-  }, [cache, upkeep, isForeground]);
+    services.cache.purge().catch(ignoreFailure);
+    services.upkeep.expire().catch(ignoreFailure);
+    expireThumbnails(services).catch(ignoreFailure);
+  }, [services, isForeground]);
 
   useEffect(() => {
-    if (isForeground && isOnline) upkeep.refresh().catch(ignoreFailure);
-  }, [upkeep, isForeground, isOnline]);
+    if (isForeground && isOnline) services.upkeep.refresh().catch(ignoreFailure);
+  }, [services, isForeground, isOnline]);
 }
