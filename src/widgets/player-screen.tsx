@@ -3,7 +3,7 @@ import { createContext, useMemo, useRef, useState, type ReactNode } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { fitsWithDialog, playerLayout, type PlayerLayout } from '@/core/player/layout';
+import { fitsWithDialog, playerLayout } from '@/core/player/layout';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { KeepClearContext } from '@/ui/dialog';
@@ -15,15 +15,6 @@ const HEADER_HEIGHT = size.target + 2 * space.xs;
 
 /** YouTube allows play only while its player is in sight. One screen is in front, so one plays. */
 export const PlayerInSightContext = createContext(false);
-
-function usePlayerLayout(): PlayerLayout {
-  const { width, height } = useWindowDimensions();
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  return playerLayout({
-    width: width - left - right,
-    height: height - top - bottom - HEADER_HEIGHT,
-  });
-}
 
 interface PlayerScreenProps {
   title: ReactNode;
@@ -43,13 +34,19 @@ export function PlayerScreen(props: PlayerScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const layout = usePlayerLayout();
+  const window = useWindowDimensions();
+
+  // Measured, since large text or a bar above the page moves it down.
+  const body = useRef<View>(null);
+  const [top, setTop] = useState(insets.top + HEADER_HEIGHT);
+  const layout = playerLayout({
+    width: window.width - insets.left - insets.right,
+    height: window.height - top - insets.bottom,
+  });
   const { width, height, isBeside, hasRoomBelow } = layout;
   const isLarge = isBeside && hasRoomBelow;
 
-  const body = useRef<View>(null);
-  const [top, setTop] = useState(insets.top + HEADER_HEIGHT);
-  const freeHeight = useWindowDimensions().height - top - useKeyboardHeight();
+  const freeHeight = window.height - top - useKeyboardHeight();
   const givesWay = hasDialog && !fitsWithDialog(layout, freeHeight);
   const keepClear = useMemo(
     () => ({
@@ -77,7 +74,8 @@ export function PlayerScreen(props: PlayerScreenProps): ReactNode {
           </View>
           <View style={[styles.fill, styles.pane]}>
             {children(isLarge ? null : caption)}
-            {isFocused && !hasRoomBelow && <ToastHost />}
+            {/* In a low window the root's toasts would reach the player. These stay in the pane. */}
+            {isFocused && <ToastHost />}
           </View>
         </View>
       </Screen>

@@ -25,7 +25,8 @@ interface VideoPlayerProps {
   /** A video that isn't known waits for its lookup, which says whether it is Made For Kids. */
   isLookingUp: boolean;
   startSec?: number | null;
-  onReady?: () => void;
+  /** Called once, when it first plays. */
+  onStarted?: () => void;
   onEnded?: () => void;
   onError?: (obstacle: Obstacle) => void;
 }
@@ -35,7 +36,7 @@ interface VideoPlayerProps {
  * player is unmounted, which is the one sure way to stop it, and it comes back at the same second.
  */
 export function VideoPlayer(props: VideoPlayerProps): ReactNode {
-  const { ref, entry, isLookingUp, startSec, onReady, onEnded, onError } = props;
+  const { ref, entry, isLookingUp, startSec, onStarted, onEnded, onError } = props;
   const { refId: videoId, video } = entry;
   const colors = useColors();
   const isInSight = use(PlayerInSightContext);
@@ -47,6 +48,7 @@ export function VideoPlayer(props: VideoPlayerProps): ReactNode {
 
   // Not state: time passes every second, and nothing on screen shows it.
   const second = useRef(startSec ?? 0);
+  const hasStarted = useRef(false);
   const embed = useRef<EmbedHandle>(null);
   const currentSecond = (): number => (video?.isLive ? 0 : second.current);
 
@@ -64,8 +66,11 @@ export function VideoPlayer(props: VideoPlayerProps): ReactNode {
   }));
 
   function onEvent(event: PlayerEvent): void {
-    if (event.type === 'time') second.current = event.seconds;
-    if (event.type === 'ready') onReady?.();
+    if (event.type === 'time') {
+      second.current = event.seconds;
+      if (!hasStarted.current) onStarted?.();
+      hasStarted.current = true;
+    }
     if (event.type === 'ended') onEnded?.();
     if (event.type === 'error') {
       const cause = obstacleOfError(event.code);

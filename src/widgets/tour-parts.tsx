@@ -27,19 +27,22 @@ export function NowPlaying({ stop, skipped }: NowPlayingProps): ReactNode {
     <View style={styles.caption}>
       {skips && <Notice icon={SkipForward} message={skips} />}
       {stop && (
-        <View>
-          <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
-            {titleOf(stop)}
-          </Text>
-          <Text variant="caption" color="quiet">
+        <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
+          {titleOf(stop)}
+        </Text>
+      )}
+      <View style={styles.byline}>
+        {stop && (
+          <Text variant="caption" color="quiet" style={styles.shrinks}>
             {joinDetails(
               stop.video?.channelTitle,
               stop.video?.placeLabel,
               !locationOf(stop) && 'No map position',
             )}
           </Text>
-        </View>
-      )}
+        )}
+        <YouTubeCredit />
+      </View>
       {!!stop?.note && (
         <View style={styles.note}>
           <View style={styles.noteIcon}>
@@ -48,7 +51,6 @@ export function NowPlaying({ stop, skipped }: NowPlayingProps): ReactNode {
           <Text style={styles.fill}>{stop.note}</Text>
         </View>
       )}
-      <YouTubeCredit />
     </View>
   );
 }
@@ -101,10 +103,12 @@ export function TourControls({ progress, onPrevious, onNext }: TourControlsProps
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  caption: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
+  shrinks: { flexShrink: 1 },
+  caption: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   note: { flexDirection: 'row', gap: space.sm },
   noteIcon: { paddingTop: space.xs },
-  upNext: { paddingHorizontal: space.lg, paddingTop: space.md },
+  upNext: { paddingHorizontal: space.lg, paddingTop: space.sm },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -32,7 +32,7 @@ export function TourPlayer({ stop, onEnded, onRefused }: TourPlayerProps): React
       entry={found?.kind === 'video' ? found : stop}
       isLookingUp={lookup.isRefreshing}
       startSec={stop.startSec}
-      onReady={remember}
+      onStarted={remember}
       onEnded={onEnded}
       onError={(obstacle) => isAboutTheVideo(obstacle) && onRefused()}
     />

@@ -1,17 +1,14 @@
 import { useLocalSearchParams, useNavigation, useRoute } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
-import Flag from 'lucide-react-native/icons/flag';
-import ListVideo from 'lucide-react-native/icons/list-video';
-import VideoOff from 'lucide-react-native/icons/video-off';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { tourPosition, tourStops, type TourEntry } from '@/core/player/tour';
-import { Button } from '@/ui/button';
+import { stopsOf } from '@/core/entry';
+import { tourPosition, type TourEntry } from '@/core/player/tour';
 
 import { MiniMap } from './mini-map';
-import { PlayerMessage } from './player-message';
 import { PlayerScreen } from './player-screen';
+import { TourEnding } from './tour-ending';
 import { NowPlaying, TourControls, UpNext } from './tour-parts';
 import { TourPlayer } from './tour-player';
 
@@ -50,7 +47,7 @@ interface TourProps {
 /** A whole screen that plays videos in order, while a map travels from stop to stop. */
 export function Tour({ title, entries, onClose, hasMore, onNeedMore }: TourProps): ReactNode {
   const videos = useMemo(() => entries.filter((entry) => entry.kind === 'video'), [entries]);
-  const stops = useMemo(() => tourStops(videos), [videos]);
+  const stops = useMemo(() => stopsOf(videos), [videos]);
   const [target, goTo] = useState(0);
   const [refused, setRefused] = useState<ReadonlySet<string>>(new Set());
   const { current, previous, next, skipped } = tourPosition(videos, target, refused);
@@ -63,79 +60,70 @@ export function Tour({ title, entries, onClose, hasMore, onNeedMore }: TourProps
     if (needsMore) askForMore();
   }, [needsMore, videos.length]);
 
-  const back = <Button label="Back to the list" onPress={onClose} />;
-  function renderPlayer(): ReactNode {
-    if (playing) {
-      return (
-        <TourPlayer
-          key={`${current} ${playing.refId}`}
-          stop={playing}
-          onEnded={advance}
-          onRefused={() => setRefused(new Set([...refused, playing.refId]))}
-        />
-      );
-    }
-    if (hasMore) {
-      return (
-        <PlayerMessage icon={ListVideo} title="More to come" message="Waiting for the next videos.">
-          <Button label="Load more" kind="primary" onPress={() => onNeedMore?.()} />
-        </PlayerMessage>
-      );
-    }
-    if (previous === null) {
-      return (
-        <PlayerMessage
-          icon={VideoOff}
-          title="Nothing to play"
-          message="No video here can be played."
-        >
-          {back}
-        </PlayerMessage>
-      );
-    }
-    return (
-      <PlayerMessage icon={Flag} title="End of the tour" message={`That was all of “${title}”.`}>
-        <Button label="Play again" kind="primary" onPress={() => goTo(0)} />
-        {back}
-      </PlayerMessage>
-    );
-  }
+  const words = useRef<ScrollView>(null);
+  useEffect(() => {
+    words.current?.scrollTo({ y: 0, animated: false });
+  }, [current]);
+
+  const player = playing ? (
+    <TourPlayer
+      key={`${current} ${playing.refId}`}
+      stop={playing}
+      onEnded={advance}
+      onRefused={() => setRefused(new Set([...refused, playing.refId]))}
+    />
+  ) : (
+    <TourEnding
+      title={title}
+      onLoadMore={hasMore ? onNeedMore : undefined}
+      onReplay={previous === null ? undefined : () => goTo(0)}
+      onClose={onClose}
+    />
+  );
 
   const reached = current === null ? videos.length : current + 1;
   return (
     <PlayerScreen
       title={title}
       onBack={onClose}
-      player={renderPlayer()}
+      player={player}
       caption={<NowPlaying stop={playing} skipped={skipped} />}
     >
-      {(caption) => (
-        <>
-          {stops.length > 0 && (
-            <MiniMap
-              stops={stops}
-              currentId={current?.toString()}
-              onStopPress={({ number }) => goTo(number - 1)}
-              style={styles.map}
+      {(caption) => {
+        // Between stops the map keeps one size, however many words each has.
+        const sharesPane = caption && playing;
+        return (
+          <>
+            {stops.length > 0 && (
+              <MiniMap
+                stops={stops}
+                currentId={current?.toString()}
+                onStopPress={({ number }) => goTo(number - 1)}
+                style={sharesPane ? styles.mapStrip : styles.fill}
+              />
+            )}
+            <ScrollView
+              ref={words}
+              tabIndex={0}
+              style={!sharesPane && stops.length > 0 && styles.snug}
+            >
+              {caption}
+              {upNext && <UpNext stop={upNext} onPress={advance} />}
+            </ScrollView>
+            <TourControls
+              progress={`${reached} of ${videos.length}${hasMore ? '+' : ''}`}
+              onPrevious={previous === null ? null : () => goTo(previous)}
+              onNext={playing ? advance : null}
             />
-          )}
-          <ScrollView style={caption ? styles.words : styles.upNextOnly}>
-            {caption}
-            {upNext && <UpNext stop={upNext} onPress={advance} />}
-          </ScrollView>
-          <TourControls
-            progress={`${reached} of ${videos.length}${hasMore ? '+' : ''}`}
-            onPrevious={previous === null ? null : () => goTo(previous)}
-            onNext={playing ? advance : null}
-          />
-        </>
-      )}
+          </>
+        );
+      }}
     </PlayerScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 5 },
-  words: { flex: 6 },
-  upNextOnly: { flexGrow: 0 },
+  fill: { flex: 1 },
+  mapStrip: { height: '42%' },
+  snug: { flexGrow: 0 },
 });

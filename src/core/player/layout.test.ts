@@ -8,7 +8,7 @@ test('in any window the player is at least 200 x 200, and inside it', () => {
     fc.property(fc.record({ width: side, height: side }), (room) => {
       const { width, height, isBeside } = playerLayout(room);
       expect(Math.min(width, height)).toBeGreaterThanOrEqual(200);
-      expect(width).toBeLessThanOrEqual(room.width - (isBeside ? 280 : 0));
+      expect(width).toBeLessThanOrEqual(room.width - (isBeside ? 320 : 0));
       expect(height).toBeLessThanOrEqual(room.height);
     }),
     { seed: 1 },
@@ -27,4 +27,10 @@ test('on its side, a phone fits a dialog beside the player, until the keyboard o
   expect(layout).toMatchObject({ isBeside: true, hasRoomBelow: false });
   expect(fitsWithDialog(layout, 268)).toBe(true);
   expect(fitsWithDialog(layout, 268 - 162)).toBe(false);
+});
+
+test('a laptop window keeps room for the title under the player', () => {
+  const layout = playerLayout({ width: 1366, height: 600 });
+  expect(layout).toMatchObject({ isBeside: true, hasRoomBelow: true });
+  expect(layout.width / layout.height).toBeCloseTo(16 / 9);
 });

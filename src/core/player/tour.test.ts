@@ -1,5 +1,5 @@
 import { videoSummary } from '../../../test/support/watching';
-import { describeSkipped, tourPosition, tourStops, type TourVideo } from './tour';
+import { describeSkipped, tourPosition, type TourVideo } from './tour';
 
 const entry = (...args: Parameters<typeof videoSummary>): TourVideo => ({
   kind: 'video',
@@ -55,13 +55,5 @@ test('says what was skipped', () => {
     'Skipped a video that is unavailable',
     "Skipped “Concert”, which can't play here",
     "Skipped 2 videos that can't play here",
-  ]);
-});
-
-test('stops keep their numbers past unlocated videos, and a repeat is a stop of its own', () => {
-  const located = entry('a', { lat: 0, lng: 32.04 });
-  expect(tourStops([located, entry('b'), located])).toEqual([
-    { id: '0', number: 1, lat: 0, lng: 32.04 },
-    { id: '2', number: 3, lat: 0, lng: 32.04 },
   ]);
 });

@@ -1,6 +1,5 @@
-import { locationOf, type Entry, type VideoEntry } from '@/core/entry';
+import type { Entry, VideoEntry } from '@/core/entry';
 import { countOf } from '@/core/format';
-import type { Stop } from '@/core/map/marks';
 
 import { obstacleOfEntry } from './obstacle';
 
@@ -42,12 +41,4 @@ export function describeSkipped(skipped: readonly TourVideo[]): string | null {
   return first.video
     ? `Skipped “${first.video.title}”, which can't play here`
     : 'Skipped a video that is unavailable';
-}
-
-/** Their ids are indexes, since a playlist can hold one video twice. */
-export function tourStops(videos: readonly TourVideo[]): Stop[] {
-  return videos.flatMap((video, index) => {
-    const location = locationOf(video);
-    return location ? { ...location, id: String(index), number: index + 1 } : [];
-  });
 }

@@ -62,7 +62,7 @@ export function ChannelSection({ video }: { video: VideoSummary }): ReactNode {
           style={styles.link}
         />
         <Button
-          label={isHidden ? 'Show this channel' : 'Hide this channel'}
+          label={isHidden ? 'Unhide channel' : 'Hide this channel'}
           icon={isHidden ? Eye : EyeOff}
           kind="plain"
           onPress={isHidden ? show : hide}

@@ -52,7 +52,7 @@ const useStyles = themedStyles((colors) => ({
   subject: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   named: {
     flexGrow: 99,
-    flexBasis: 170,
+    flexBasis: 156,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

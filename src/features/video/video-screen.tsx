@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRoute } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -29,7 +29,8 @@ import { VideoActions } from './video-actions';
 export function VideoScreen(): ReactNode {
   const { id, t } = useLocalSearchParams();
   if (!isYouTubeId(id)) return <BadLink />;
-  return <VideoDetail key={id} videoId={id} {...readStartTime(String(t))} />;
+  // The router reuses an open screen for the same video at another time.
+  return <VideoDetail key={`${id} ${t}`} videoId={id} {...readStartTime(String(t))} />;
 }
 
 function VideoDetail({ videoId, startSec }: { videoId: string; startSec?: number }): ReactNode {
@@ -41,13 +42,7 @@ function VideoDetail({ videoId, startSec }: { videoId: string; startSec?: number
   const player = useRef<VideoPlayerHandle>(null);
   const [saving, setSaving] = useState<{ startSec?: number } | null>(null);
 
-  // A repeated link reuses this screen, and all that tells of it is a new object of parameters.
-  const { params } = useRoute();
-  const openedWith = useRef(params);
-  useEffect(() => {
-    void recordVideoView(recent, videoId);
-    if (params !== openedWith.current && startSec) player.current?.seekTo(startSec);
-  }, [recent, videoId, params, startSec]);
+  useEffect(() => void recordVideoView(recent, videoId), [recent, videoId]);
 
   function playFrom(seconds: number): void {
     if (video?.embeddable) player.current?.seekTo(seconds);
