@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 import * as v from 'valibot';
 
 import { packParam } from '@/core/route-param';
-import { routes } from '@/core/routes';
 
 /** What a phone hands to the app: an address that was opened, or text shared from another app. */
 export const ArrivalSchema = v.union([
@@ -29,8 +28,8 @@ export function redirectSystemPath({
   // On Android the router gives up on a launch link after 150 ms, and reports a plain launch.
   const address = initial && NO_LINK.test(path) ? (getLinkingURL() ?? path) : path;
   const arrival = NO_LINK.test(address) ? sharedText() : { address };
-  if (arrival) return `/open?arrival=${packParam(arrival)}`;
-  return initial ? routes.map() : null;
+  // Not "/": a launch route would win over a link that comes while the agreement is showing.
+  return arrival ? `/open?arrival=${packParam(arrival)}` : null;
 }
 
 /** Android keeps both for as long as the process lives, and would replay them at the next launch. */
