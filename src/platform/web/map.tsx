@@ -72,7 +72,8 @@ function WebMap({ ref, styles, ...props }: MapProps & { styles: MapStyles }): Re
     ref,
     () => ({
       moveTo({ lat, lng, zoom }, duration = FLIGHT_MS) {
-        const map = engine.current?.map.stop();
+        // Uncovered a moment ago, the map still has its hidden size and would aim off centre.
+        const map = engine.current?.map.stop().resize();
         reports.steer('app');
         if (!map) reports.view({ lat, lng, zoom });
         else if (duration === 0) map.jumpTo({ center: { lat, lng }, zoom });
