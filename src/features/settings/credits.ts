@@ -35,6 +35,7 @@ export const CREDITS: Credit[] = [
     url: 'https://www.naturalearthdata.com',
   },
   { title: 'i18n-iso-countries', detail: 'Countries’ names, under the MIT licence' },
+  { title: 'iso3166-2-db', detail: 'Regions’ codes and names, under the MIT licence' },
   { title: 'Landmarks', detail: 'A model-written list, partly checked against Wikidata' },
   { title: 'Lucide', detail: 'Icons, under the ISC licence', url: 'https://lucide.dev' },
   { title: 'Bitter', detail: 'The heading typeface, under the SIL Open Font License' },
