@@ -1,30 +1,18 @@
-import { isFresh, LIFETIME_MS } from '@/core/freshness';
-import { pauseAfter } from '@/core/search/pause';
 import type { VideoSummary } from '@/core/video';
 import { failureOf, YouTubeError } from '@/core/youtube-failure';
 
-import { timestamp } from './library/dependencies';
-import type { Services } from './services';
-
-type Dependencies = Pick<Services, 'youtube' | 'cache' | 'now'>;
+import { timestamp } from './library/sources';
+import { notingPause, readSummaries, type Sources } from './search/summaries';
 
 /** A restarted cam is among a channel's newest uploads. */
 const UPLOAD_PAGES = 2;
 
-async function liveAmong(
-  { youtube, cache, now }: Dependencies,
-  videoIds: string[],
-): Promise<VideoSummary[]> {
-  const checked = (await cache.videos(videoIds)).filter(({ fetchedAt }) =>
-    isFresh(fetchedAt, LIFETIME_MS.liveStatus, now()),
-  );
-  const due = videoIds.filter((id) => !checked.some(({ videoId }) => videoId === id));
-  const { found } = await youtube.videoSummaries(due);
-  await cache.details.put(new Map(found.map((video) => [video.videoId, video])));
-  return [...checked, ...found].filter(({ isLive }) => isLive);
+async function liveAmong(sources: Sources, videoIds: string[]): Promise<VideoSummary[]> {
+  const videos = await readSummaries(sources, videoIds);
+  return [...videos.values()].flatMap((video) => (video?.isLive ? video : []));
 }
 
-async function latestUploads({ youtube }: Dependencies, channelId: string): Promise<string[]> {
+async function latestUploads({ youtube }: Sources, channelId: string): Promise<string[]> {
   const channel = await youtube.channel(channelId);
   if (!channel) return [];
   const videoIds: string[] = [];
@@ -39,45 +27,31 @@ async function latestUploads({ youtube }: Dependencies, channelId: string): Prom
 }
 
 /** What is live among a channel's latest uploads. It spends no search. */
-export async function liveInUploads(
-  dependencies: Dependencies,
-  channelId: string,
-): Promise<VideoSummary[]> {
-  const videoIds = await latestUploads(dependencies, channelId).catch((error: unknown) => {
+export async function liveInUploads(sources: Sources, channelId: string): Promise<VideoSummary[]> {
+  const videoIds = await latestUploads(sources, channelId).catch((error: unknown) => {
     // A channel with nothing public has no uploads playlist.
     if (failureOf(error) === 'playlistNotFound') return [];
     throw error;
   });
-  return liveAmong(dependencies, videoIds);
+  return liveAmong(sources, videoIds);
 }
 
-async function searchLive(
-  { youtube, cache, now }: Dependencies,
-  channelId: string,
-): Promise<string[]> {
-  const paused = await cache.pause.get();
+async function searchLive(sources: Sources, channelId: string): Promise<string[]> {
+  const paused = await sources.cache.pause.get();
   if (paused) throw new YouTubeError(paused.failure);
-  try {
-    return (await youtube.search({ channelId, eventType: 'live' })).items;
-  } catch (error) {
-    const pause = pauseAfter(failureOf(error), now());
-    if (pause) await cache.pause.set(pause);
-    throw error;
-  }
+  const search = sources.youtube.search({ channelId, eventType: 'live' });
+  return (await notingPause(sources, search)).items;
 }
 
 /** All that a channel has live, however long ago it began. It spends at most one search a day. */
-export async function liveBySearch(
-  dependencies: Dependencies,
-  channelId: string,
-): Promise<VideoSummary[]> {
-  const { cache, now } = dependencies;
+export async function liveBySearch(sources: Sources, channelId: string): Promise<VideoSummary[]> {
+  const { cache, now } = sources;
   const key = `live on ${channelId}`;
   let videoIds = (await cache.answers.get(key))?.videoIds;
   if (!videoIds) {
-    videoIds = await searchLive(dependencies, channelId);
+    videoIds = await searchLive(sources, channelId);
     const answer = { key, scope: key, circle: null, videoIds, nextPageToken: null };
     await cache.answers.put({ ...answer, createdAt: timestamp(now) });
   }
-  return liveAmong(dependencies, videoIds);
+  return liveAmong(sources, videoIds);
 }

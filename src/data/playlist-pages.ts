@@ -1,19 +1,10 @@
 import type { VideoEntry } from '@/core/entry';
-import { isFresh, LIFETIME_MS, type Clock } from '@/core/freshness';
 
-import type { SearchCache } from './search/cache';
-import type { HeldVideos } from './search/cached-videos';
-import type { YouTubeClient } from './youtube/client';
+import { readSummaries, type Sources } from './search/summaries';
 import type { Page } from './youtube/page';
 
-interface Dependencies {
-  youtube: YouTubeClient;
-  cache: SearchCache;
-  now: Clock;
-}
-
 async function readIds(
-  { youtube, cache, now }: Dependencies,
+  { youtube, cache, now }: Sources,
   playlistId: string,
   pageToken?: string,
 ): Promise<Page<string>> {
@@ -35,37 +26,14 @@ async function readIds(
   return page;
 }
 
-async function readVideos(
-  { youtube, cache, now }: Dependencies,
-  videoIds: string[],
-): Promise<HeldVideos> {
-  const held = await cache.details.get(videoIds);
-  const due = videoIds.filter((id) => {
-    const video = held.get(id);
-    return video?.isLive ? !isFresh(video.fetchedAt, LIFETIME_MS.liveStatus, now()) : !held.has(id);
-  });
-  if (due.length === 0) return held;
-  try {
-    const { found } = await youtube.videoSummaries(due);
-    const fetched: HeldVideos = new Map(due.map((id) => [id, null]));
-    for (const video of found) fetched.set(video.videoId, video);
-    await cache.details.put(fetched);
-    return new Map([...held, ...fetched]);
-  } catch (error) {
-    // A live badge that can't be rechecked is no reason to withhold the page.
-    if (due.every((id) => held.has(id))) return held;
-    throw error;
-  }
-}
-
 /** One page of a playlist, through the 24-hour cache. Private and deleted rows come as `gone`. */
 export async function readPlaylistPage(
-  dependencies: Dependencies,
+  sources: Sources,
   playlistId: string,
   pageToken?: string,
 ): Promise<Page<VideoEntry>> {
-  const page = await readIds(dependencies, playlistId, pageToken);
-  const videos = await readVideos(dependencies, page.items);
+  const page = await readIds(sources, playlistId, pageToken);
+  const videos = await readSummaries(sources, page.items);
   const items = page.items.map((refId): VideoEntry => {
     const video = videos.get(refId) ?? null;
     return { kind: 'video', refId, video, state: video ? 'available' : 'gone' };

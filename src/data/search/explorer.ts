@@ -1,15 +1,13 @@
 import type { FilterSettings } from '@/core/filters';
-import type { Clock } from '@/core/freshness';
 import { viewContains, type MapView } from '@/core/map/view';
 import type { ViewChange } from '@/core/map/view-tracker';
 import { fullQuestions, scopeOf } from '@/core/search/question';
 import { NO_RESULTS, type Allowance, type Results } from '@/core/search/results';
 import { targetOf, type PlaceSubject, type Subject } from '@/core/search/subject';
-import type { YouTubeClient } from '@/data/youtube/client';
 
-import type { SearchCache } from './cache';
 import { createDisplay, type Display } from './display';
 import { createInquirer } from './inquiry';
+import type { Sources } from './summaries';
 import { createViewFollower } from './view-follower';
 
 export const SETTLE_MS = 600;
@@ -36,11 +34,9 @@ export interface Explorer extends Pick<Display, 'subscribe' | 'getSnapshot'> {
   stop: () => void;
 }
 
-export function createExplorer(
-  { youtube, cache, now }: { youtube: YouTubeClient; cache: SearchCache; now: Clock },
-  initialFilters: FilterSettings,
-): Explorer {
-  const inquire = createInquirer(youtube, cache, now);
+export function createExplorer(sources: Sources, initialFilters: FilterSettings): Explorer {
+  const { cache, now } = sources;
+  const inquire = createInquirer(sources);
   const display = createDisplay(now);
   const results = (): Results => display.getSnapshot().results;
 

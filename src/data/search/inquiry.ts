@@ -1,14 +1,12 @@
-import { isFresh, LIFETIME_MS, type Clock } from '@/core/freshness';
 import { answersOf, coversView, leadingAnswers, type Known } from '@/core/search/known';
 import { fullQuestions, panQuestion } from '@/core/search/question';
 import type { Allowance } from '@/core/search/results';
 import type { Target } from '@/core/search/subject';
 import { failureOf, type YouTubeFailure } from '@/core/youtube-failure';
-import type { YouTubeClient } from '@/data/youtube/client';
 
-import type { SearchCache } from './cache';
 import { readKnown } from './read-known';
 import { createSearcher } from './searcher';
+import { fetchSummaries, mayHaveEnded, type Sources } from './summaries';
 
 export interface Inquiry {
   target: Target;
@@ -19,24 +17,21 @@ export interface Inquiry {
   report: (progress: { known: Known; loading: boolean; failure: YouTubeFailure | null }) => void;
 }
 
-async function firstFailure(calls: Promise<void>[]): Promise<YouTubeFailure | null> {
+async function firstFailure(calls: Promise<unknown>[]): Promise<YouTubeFailure | null> {
   const failed = (await Promise.allSettled(calls)).find((call) => call.status === 'rejected');
   return failed ? (failureOf(failed.reason) ?? 'badResponse') : null;
 }
 
 /** Gives the function that answers from the cache, decides what to spend, and answers again. */
-export function createInquirer(
-  youtube: YouTubeClient,
-  cache: SearchCache,
-  now: Clock,
-): (inquiry: Inquiry) => Promise<void> {
-  const searcher = createSearcher(youtube, cache, now);
+export function createInquirer(sources: Sources): (inquiry: Inquiry) => Promise<void> {
+  const { cache, now } = sources;
+  const searcher = createSearcher(sources);
 
   return async ({ target, allowance, isLatest, report }) => {
     const { filters, circle, view } = target;
     let known = await readKnown(cache, target);
 
-    async function waitFor(start: () => Promise<void>[]): Promise<YouTubeFailure | null> {
+    async function waitFor(start: () => Promise<unknown>[]): Promise<YouTubeFailure | null> {
       const calls = isLatest() ? start() : [];
       if (calls.length === 0) return null;
       report({ known, loading: true, failure: null });
@@ -73,7 +68,7 @@ export function createInquirer(
 
     let failure = await spend[allowance]();
     if (known.missingIds.length > 0) {
-      failure ??= await waitFor(() => [searcher.fetchDetails(known.missingIds)]);
+      failure ??= await waitFor(() => [fetchSummaries(sources, known.missingIds)]);
     }
     if (!isLatest()) return;
     report({ known, loading: false, failure });
@@ -81,9 +76,9 @@ export function createInquirer(
     // The list doesn't wait to hear whether its streams are still live, and stands if that fails.
     const doubtful = answersOf(known)
       .flatMap((answer) => answer.videos)
-      .filter((video) => video.isLive && !isFresh(video.fetchedAt, LIFETIME_MS.liveStatus, now()))
+      .filter((video) => mayHaveEnded(video, now()))
       .map((video) => video.videoId);
-    if (doubtful.length === 0 || (await firstFailure([searcher.fetchDetails(doubtful)]))) return;
+    if (doubtful.length === 0 || (await firstFailure([fetchSummaries(sources, doubtful)]))) return;
     known = await readKnown(cache, target);
     if (isLatest()) report({ known, loading: false, failure });
   };

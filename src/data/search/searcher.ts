@@ -1,49 +1,32 @@
-import type { Clock } from '@/core/freshness';
 import type { Circle } from '@/core/geo';
 import { mismatch } from '@/core/search/circles';
 import type { KnownAnswer } from '@/core/search/known';
-import { pauseAfter } from '@/core/search/pause';
 import { scopeOf } from '@/core/search/question';
 import { keyOf, searchParams, type Answer, type SearchRequest } from '@/core/search/request';
-import { failureOf } from '@/core/youtube-failure';
-import type { YouTubeClient } from '@/data/youtube/client';
 
-import type { SearchCache } from './cache';
+import { fetchSummaries, notingPause, type Sources } from './summaries';
 
 /** Fills the cache from YouTube. Whoever asked then reads the cache, so a late answer harms nothing. */
 export interface Searcher {
   /** Sends nothing when the same request is fresh, or already on its way. */
   search: (request: SearchRequest) => Promise<void>;
   nextPage: (answer: KnownAnswer) => Promise<void>;
-  fetchDetails: (videoIds: readonly string[]) => Promise<void>;
   /** The searches on their way that may turn out to cover this circle. */
   underWayNear: (circle: Circle) => Promise<void>[];
 }
 
 const MAY_COVER = 0.5;
 
-export function createSearcher(youtube: YouTubeClient, cache: SearchCache, now: Clock): Searcher {
+export function createSearcher(sources: Sources): Searcher {
+  const { youtube, cache, now } = sources;
   const underWay = new Map<string, { circle: Circle | null; done: Promise<void> }>();
-
-  async function notePause(error: unknown): Promise<never> {
-    const pause = pauseAfter(failureOf(error), now());
-    if (pause) await cache.pause.set(pause);
-    throw error;
-  }
-
-  async function fetchDetails(videoIds: readonly string[]): Promise<void> {
-    if (videoIds.length === 0) return;
-    const { found } = await youtube.videoSummaries(videoIds).catch(notePause);
-    const byId = new Map(found.map((video) => [video.videoId, video]));
-    await cache.details.put(new Map(videoIds.map((id) => [id, byId.get(id) ?? null])));
-  }
 
   async function fetchPage(request: SearchRequest, soFar: Answer | null): Promise<void> {
     // A page token belongs to its first request, so "Past week" counts back from then.
     const askedAt = soFar ? Date.parse(soFar.createdAt) : now();
     const pageToken = soFar?.nextPageToken ?? undefined;
     const params = { ...searchParams(request, askedAt), pageToken };
-    const { items, nextPageToken } = await youtube.search(params).catch(notePause);
+    const { items, nextPageToken } = await notingPause(sources, youtube.search(params));
     if (await cache.pause.get()) await cache.pause.set(null);
 
     const held = await cache.details.get(items);
@@ -55,7 +38,8 @@ export function createSearcher(youtube: YouTubeClient, cache: SearchCache, now: 
       nextPageToken,
       createdAt: new Date(askedAt).toISOString(),
     });
-    await fetchDetails(items.filter((id) => !held.has(id))).finally(() => stored);
+    const unknown = items.filter((id) => !held.has(id));
+    await fetchSummaries(sources, unknown).finally(() => stored);
   }
 
   function once(request: SearchRequest, work: () => Promise<void>): Promise<void> {
@@ -71,7 +55,6 @@ export function createSearcher(youtube: YouTubeClient, cache: SearchCache, now: 
         if (!(await cache.answers.get(keyOf(request)))) await fetchPage(request, null);
       }),
     nextPage: (answer) => once(answer, () => fetchPage(answer, answer)),
-    fetchDetails,
     underWayNear: (near) =>
       [...underWay.values()]
         .filter(({ circle }) => circle && mismatch(circle, near) < MAY_COVER)
