@@ -21,7 +21,7 @@ const SECTIONS = {
     'The map provider (Mapbox on a phone, OpenFreeMap in a browser) sees the area that you view. This app uses YouTube API Services, so YouTube sees the area and the words that you search, and the videos that you open or save. Both see your IP address. YouTube’s player may set cookies and show its own ads, under Google’s privacy policy. Place search happens on the device.',
   Ads: 'Where the Map shows an ad, it is personalised only if you allow that in Settings. An ad is never given a position.',
   Sharing:
-    'A link or a file holds what you chose to share, and goes only where you send it. Notes go in a link only when you tick them.',
+    'A link or a file holds what you chose to share, and goes only where you send it. Notes go in a link only when you tick them. Anyone who has a Trail’s link can read it, and in a browser so can YouTube’s player.',
   'Deleting your data':
     '“Delete all my data”, in Settings, removes everything that the app has stored.',
 };
