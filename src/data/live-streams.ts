@@ -1,7 +1,7 @@
 import type { VideoSummary } from '@/core/video';
 import { failureOf, YouTubeError } from '@/core/youtube-failure';
 
-import { timestamp } from './library/sources';
+import { timestamp } from './library/dependencies';
 import { notingPause, readSummaries, type Sources } from './search/summaries';
 
 /** A restarted cam is among a channel's newest uploads. */
