@@ -5,7 +5,10 @@ import type { Point } from '@/core/map/mercator';
 /** The map's name says what it has drawn: "Map, 23 videos, marker with a 5 km radius". */
 export const mapOf = (page: Page) => page.getByRole('region', { name: /^Map, / });
 export const sheetOf = (page: Page) => page.getByRole('region', { name: 'Results' });
-export const cardsOf = (page: Page) => sheetOf(page).getByRole('button', { name: /, (\d+:\d\d:\d\d|LIVE)/ });
+export const sheetTitled = (page: Page, name: string) =>
+  sheetOf(page).getByRole('heading', { name });
+export const cardsOf = (page: Page) =>
+  sheetOf(page).getByRole('button', { name: /, (\d+:\d\d:\d\d|LIVE)/ });
 export const pinCardsOf = (page: Page) => page.getByRole('button', { name: /^On the map: / });
 
 /** The map forgets a finger's speed after this long, and so doesn't glide on. */
@@ -24,7 +27,7 @@ export async function dragFinger(page: Page, from: Point, by: Point) {
   const screen = await page.context().newCDPSession(page);
   const at = (share: number) => [{ x: from.x + by.x * share, y: from.y + by.y * share }];
   await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
-  for (const share of [0.1, 0.2, 0.9, 1]) {
+  for (const share of [0.2, 0.4, 0.6, 0.8, 1]) {
     await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(share) });
   }
   await page.waitForTimeout(REST_MS);
@@ -52,7 +55,8 @@ export async function expectOnMap(page: Page, drawn: string) {
 export async function applyFilters(page: Page, ...names: string[]) {
   await page.getByRole('button', { name: /^Filters/ }).click();
   for (const name of names) {
-    const named = (role: 'button' | 'checkbox' | 'radio') => page.getByRole(role, { name, exact: true });
+    const named = (role: 'button' | 'checkbox' | 'radio') =>
+      page.getByRole(role, { name, exact: true });
     await named('checkbox').or(named('radio')).or(named('button')).click();
   }
   await page.getByRole('button', { name: 'Apply' }).click();

@@ -6,10 +6,12 @@ import { formatViews } from '@/core/format';
 import type { Pin } from '@/core/map/pin';
 import { routes } from '@/core/routes';
 import { Text } from '@/ui/text';
-import { floating, radius, space, themedStyles } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 import { lengthOf, VideoThumbnail } from '@/ui/thumbnail';
 import { Touchable } from '@/ui/touchable';
 import { MarkBadges } from '@/ui/video-card';
+
+import { onMap } from './on-map';
 
 /** Placing a card needs its size beforehand, so its text doesn't grow. The list has it full size. */
 const FIXED = { variant: 'caption', maxFontSizeMultiplier: 1 } as const;
@@ -45,11 +47,10 @@ export const PinCard = memo(function PinCard({ pin }: { pin: Pin }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    ...floating,
+    ...onMap(colors),
     flex: 1,
     padding: space.xs,
     borderRadius: radius.control,
-    backgroundColor: colors.raised,
   },
   words: { flex: 1, justifyContent: 'center', paddingHorizontal: space.xs, paddingTop: space.xs },
   title: { lineHeight: 16, fontWeight: '600' },

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { activeFilterCount, type FilterSettings } from '@/core/filters';
 import { formatCoordinates } from '@/core/format';
@@ -11,6 +12,7 @@ import { describeFilters } from '@/core/search/wording';
 import { ActionMenu } from '@/ui/action-menu';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
+import { space } from '@/ui/theme';
 import { SaveToTrail } from '@/widgets/save-to-trail';
 import { useShare } from '@/widgets/share';
 
@@ -23,6 +25,8 @@ export function PlaceActions({
 }): ReactNode {
   const share = useShare();
   const [dialog, setDialog] = useState<'save' | 'share' | null>(null);
+  // On a small phone they would push the buttons onto two rows, and the cards out of sight.
+  const hasRoomForIcons = useWindowDimensions().width >= 375;
   const close = (): void => setDialog(null);
   const shareAlone = (): void => share({ kind: 'place', place });
   const name = place.name ?? formatCoordinates(place);
@@ -32,13 +36,15 @@ export function PlaceActions({
       <ButtonRow>
         <Button
           label="Save place to Trail"
-          icon={BookmarkPlus}
+          icon={hasRoomForIcons ? BookmarkPlus : undefined}
+          style={styles.action}
           kind="primary"
           onPress={() => setDialog('save')}
         />
         <Button
           label="Share place"
-          icon={Share}
+          icon={hasRoomForIcons ? Share : undefined}
+          style={styles.action}
           onPress={activeFilterCount(filters) > 0 ? () => setDialog('share') : shareAlone}
         />
       </ButtonRow>
@@ -63,3 +69,5 @@ export function PlaceActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({ action: { paddingHorizontal: space.sm } });

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { MapFocus } from '@/core/map-focus';
+import { focusOn } from '@/data/places/focus-on';
 import { useServices } from '@/hooks/services';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -35,8 +36,7 @@ export function SurpriseButton({ onShow }: Props): ReactNode {
   const { placeSearch } = useServices();
   const surprise = useMutation({
     mutationFn: placeSearch.surprise,
-    onSuccess: ({ name, lat, lng, radiusKm, viewKm }) =>
-      onShow({ kind: 'place', place: { name, lat, lng, radiusKm: radiusKm ?? undefined }, viewKm }),
+    onSuccess: (suggestion) => onShow(focusOn(suggestion)),
     onError: () => showToast('Place search unavailable'),
   });
   return (

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Icon } from '@/ui/icon';
-import { floating, radius, themedStyles, useColors } from '@/ui/theme';
+import { themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+
+import { onMap } from './on-map';
 
 interface RoundButtonProps {
   label: string;
@@ -39,11 +41,9 @@ export function RoundButton({ label, icon, checked, busy, onPress }: RoundButton
 
 const useStyles = themedStyles((colors) => ({
   button: {
-    ...floating,
+    ...onMap(colors),
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.raised,
   },
   checked: { backgroundColor: colors.accent },
 }));

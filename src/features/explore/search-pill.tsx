@@ -9,8 +9,10 @@ import { routes } from '@/core/routes';
 import { useSettings } from '@/hooks/use-settings';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { floating, radius, space, themedStyles } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+
+import { onMap } from './on-map';
 
 export function SearchPill(): ReactNode {
   const styles = useStyles();
@@ -50,7 +52,7 @@ const row = { flexDirection: 'row', alignItems: 'center' } as const;
 const part = { ...row, minHeight: 50, gap: space.sm, paddingHorizontal: space.lg } as const;
 
 const useStyles = themedStyles((colors) => ({
-  pill: { ...row, ...floating, borderRadius: radius.pill, backgroundColor: colors.raised },
+  pill: { ...row, ...onMap(colors) },
   search: { ...part, flex: 1, gap: space.md },
   prompt: { flexShrink: 1 },
   divider: { width: 1, height: space.xl, backgroundColor: colors.hairline },

@@ -8,6 +8,7 @@ import { Button } from '@/ui/button';
 import { floating, radius, size, space, themedStyles } from '@/ui/theme';
 import { OfflineBanner } from '@/widgets/offline-banner';
 
+import { onMap } from './on-map';
 import { SearchPill } from './search-pill';
 import { useExplored } from './use-explorer';
 import type { MapLayout } from './use-map-layout';
@@ -64,5 +65,5 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   banner: { ...floating, alignSelf: 'center', maxWidth: '100%', borderRadius: radius.pill },
-  chip: { ...floating, borderRadius: radius.pill, backgroundColor: colors.raised },
+  chip: onMap(colors),
 }));

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 
 import type { LatLng } from '@/core/geo';
 import type { MapFocus } from '@/core/map-focus';
-import { cameraAt, fitCircle, ZOOM } from '@/core/map/fit';
+import { cameraAt, ZOOM } from '@/core/map/fit';
 import type { Hit } from '@/core/map/hit-test';
 import { routes } from '@/core/routes';
 import type { Explorer } from '@/data/search/explorer';
 import { useServices } from '@/hooks/services';
 import { useSettings } from '@/hooks/use-settings';
 
-import { cameraAfterTap } from './camera-after-tap';
+import { cameraAfterTap, frameCircle } from './framing';
 import type { MapCamera } from './use-camera';
 import type { MapLayout } from './use-map-layout';
 import { useSelection, type Selection } from './use-selection';
@@ -54,7 +54,7 @@ export function useMapActions(
     const radiusKm = place.radiusKm ?? viewKm ?? (sharedFilters ?? filters).radiusKm;
     reveal(null);
     explorer.openPlace({ place, sharedFilters });
-    if (view) camera.flyTo(fitCircle({ ...place, radiusKm }, view, { insets: halfInsets }));
+    if (view) camera.flyTo(frameCircle({ ...place, radiusKm }, view, halfInsets));
   }
 
   function dropMarker(place: LatLng): void {

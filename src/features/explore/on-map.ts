@@ -1,0 +1,12 @@
+import type { ViewStyle } from 'react-native';
+
+import { floating, radius, type Colors } from '@/ui/theme';
+
+/** The surface of what floats on the map. The hairline is for a dark map, which shows no shadow. */
+export function onMap(colors: Colors): ViewStyle {
+  return {
+    boxShadow: `0 0 0 1px ${colors.hairline}, ${floating.boxShadow}`,
+    borderRadius: radius.pill,
+    backgroundColor: colors.ground,
+  };
+}
