@@ -136,6 +136,13 @@ test('a cluster zooms in, and one that no zoom can split lists its videos', asyn
     await pinCardsOf(page).filter({ hasText: 'The square' }).tap();
     await expect(page).toHaveURL(/\/video\/middle/);
   });
+
+  await test.step('"Show on map" returns to its card, now watched, and keeps the list', async () => {
+    await button(page, 'Show on map').click();
+    await expect(pinCardsOf(page).filter({ hasText: 'The square' })).toBeVisible();
+    await expect(sheetTitled(page, 'Faro')).toBeVisible();
+    await expect(cardsOf(page).first()).toHaveAccessibleName(/^The square.*Watched/);
+  });
 });
 
 test('a second page that fails leaves the first, and can be tried again', async ({

@@ -13,8 +13,11 @@ import { MarkBadges } from '@/ui/video-card';
 
 import { onMap } from './on-map';
 
+/** Low enough to fit above or below a pin on a phone, with the sheet half open. */
+export const CARD_SIZE = { width: 148, height: 122 };
+
 /** Placing a card needs its size beforehand, so its text doesn't grow. The list has it full size. */
-const FIXED = { variant: 'caption', maxFontSizeMultiplier: 1 } as const;
+const ONE_LINE = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
 
 export const PinCard = memo(function PinCard({ pin }: { pin: Pin }): ReactNode {
   const styles = useStyles();
@@ -31,15 +34,17 @@ export const PinCard = memo(function PinCard({ pin }: { pin: Pin }): ReactNode {
         <MarkBadges saved={saved} watched={watched} />
       </VideoThumbnail>
       <View style={styles.words}>
-        <Text {...FIXED} numberOfLines={2} style={styles.title}>
+        <Text {...ONE_LINE} style={styles.title}>
           {video.title}
         </Text>
-        <Text {...FIXED} color="quiet" numberOfLines={1} style={styles.line}>
-          {video.channelTitle}
-        </Text>
-        <Text {...FIXED} color="quiet" numberOfLines={1} style={styles.line}>
-          {views}
-        </Text>
+        <View style={styles.line}>
+          <Text {...ONE_LINE} color="quiet" style={styles.channel}>
+            {video.channelTitle}
+          </Text>
+          <Text {...ONE_LINE} color="quiet" style={styles.views}>
+            {views && `· ${views}`}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
@@ -52,7 +57,9 @@ const useStyles = themedStyles((colors) => ({
     padding: space.xs,
     borderRadius: radius.control,
   },
-  words: { flex: 1, justifyContent: 'center', paddingHorizontal: space.xs, paddingTop: space.xs },
-  title: { lineHeight: 16, fontWeight: '600' },
-  line: { fontSize: 12, lineHeight: 15 },
+  words: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, paddingTop: space.xs },
+  title: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  line: { flexDirection: 'row', gap: 3 },
+  channel: { flexShrink: 1, fontSize: 11, lineHeight: 15 },
+  views: { flexShrink: 0, fontSize: 11, lineHeight: 15 },
 }));

@@ -18,7 +18,7 @@ import { useThrottledView } from '@/hooks/use-throttled-view';
 import { useVideoMarks } from '@/hooks/use-video-marks';
 import { useScheme } from '@/ui/theme';
 
-import { PinCard } from './pin-card';
+import { CARD_SIZE, PinCard } from './pin-card';
 import type { MapCamera } from './use-camera';
 import { useExplored } from './use-explorer';
 import type { MapActions } from './use-map-actions';
@@ -36,7 +36,7 @@ const NO_VIDEOS: FoundVideo[] = [];
 const UNMARKED = { saved: false, watched: false };
 const CHIP: Size = { width: 200, height: 48 };
 const BUTTONS: Size = { width: 64, height: 116 };
-const CREDITS: Size = { width: 140, height: 40 };
+const CREDITS: Size = { width: 140, height: 32 };
 
 /** Room for "Search this area", the buttons above the sheet and the map's credits, shown or not. */
 function controlsOn({ width, height }: Size, { top, bottom }: Insets): Rect[] {
@@ -50,7 +50,8 @@ function controlsOn({ width, height }: Size, { top, bottom }: Insets): Rect[] {
 /** Remembers its last answer, so that cards stay put through a pan. */
 function createCardPlacer(): typeof placeCards {
   let previous: PlacedCard[] = [];
-  return (marks, view, options) => (previous = placeCards(marks, view, { ...options, previous }));
+  return (marks, view, options) =>
+    (previous = placeCards(marks, view, { ...options, cardSize: CARD_SIZE, previous }));
 }
 
 function useMarkedPins(videos: readonly FoundVideo[]): Pin[] {
