@@ -117,6 +117,7 @@ test('an area is reused offline, kept when tiles fail, and searched again after 
     await expectOnMap(page, '3 videos');
     await expect(sheetTitled(page, '3 videos in this area')).toBeVisible();
     await expect(sheetOf(page).getByRole('status')).toHaveCount(0);
+    expect(await page.evaluate(() => navigator.onLine)).toBe(false);
     await app.goOnline();
     await expect(banner).toBeHidden();
   });

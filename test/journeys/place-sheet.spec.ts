@@ -25,6 +25,7 @@ const videos = [
   ...videosAround('lisbon', LISBON, 70),
   { id: 'west', title: 'West gate', ...kmFrom(FARO, -0.15, 0) },
   { id: 'middle', title: 'The square', ...FARO },
+  { id: 'beach', title: 'The beach', ...kmFrom(FARO, -7, 0) },
   { id: 'east', title: 'East gate', ...kmFrom(FARO, 0.15, 0) },
 ];
 
@@ -123,10 +124,9 @@ test('a cluster zooms in, and one that no zoom can split lists its videos', asyn
   await expect(sheetTitled(page, 'Porto')).toBeVisible();
 
   await app.open(`/place?lat=${FARO.lat}&lng=${FARO.lng}&name=Faro`);
-  await expectOnMap(page, '3 videos, marker with a 10 km radius');
-  await expect(pinCardsOf(page)).toHaveCount(0);
+  await expectOnMap(page, '4 videos, marker with a 10 km radius');
   await tapMap(page);
-  await expect(pinCardsOf(page).first()).toBeVisible();
+  await expectOnMap(page, '3 videos, marker with a 10 km radius');
 
   await test.step('a pin opens its card, and brings its row to the top', async () => {
     // Sooner, and the two taps would be a double tap.

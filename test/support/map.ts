@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type CDPSession, type Page } from '@playwright/test';
 
 import type { Point } from '@/core/map/mercator';
 
@@ -23,8 +23,12 @@ export async function middleOfMap(page: Page): Promise<Point> {
   return { x: map.x + map.width / 2, y: (pill.y + pill.height + 8 + bottom) / 2 };
 }
 
+/** Kept open, since ending a session puts an offline page back online. */
+const touchScreens = new WeakMap<Page, CDPSession>();
+
 export async function dragFinger(page: Page, from: Point, by: Point) {
-  const screen = await page.context().newCDPSession(page);
+  const screen = touchScreens.get(page) ?? (await page.context().newCDPSession(page));
+  touchScreens.set(page, screen);
   const at = (share: number) => [{ x: from.x + by.x * share, y: from.y + by.y * share }];
   await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
   for (const share of [0.2, 0.4, 0.6, 0.8, 1]) {
@@ -32,7 +36,6 @@ export async function dragFinger(page: Page, from: Point, by: Point) {
   }
   await page.waitForTimeout(REST_MS);
   await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await screen.detach();
 }
 
 /** Drags the ground by this many points: a negative `x` looks further east. */

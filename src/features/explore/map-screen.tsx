@@ -24,9 +24,8 @@ export function MapScreen(): ReactNode {
   const actions = useMapActions(explorer, camera, layout);
   const [tilesFailing, setTilesFailing] = useState(false);
 
-  const isReady = camera.hasView && layout.isMeasured;
-  useFocusParam(isReady, actions.show);
-  useCentreAtLaunch(isReady, camera, actions);
+  useFocusParam(camera.hasView && layout.isLaidOut, actions.show);
+  useCentreAtLaunch(camera.hasView && layout.mapHeight > 0, camera, actions);
 
   return (
     <View style={styles.fills}>

@@ -60,7 +60,7 @@ export function Sheet({ layout, header, children }: SheetProps): ReactNode {
   };
 
   return (
-    layout.isMeasured && (
+    layout.mapHeight > 0 && (
       <BottomSheet
         index={SHEET_STOPS.indexOf(layout.stop)}
         snapPoints={layout.snapPoints}
