@@ -42,14 +42,16 @@ export function Dialog({
     marginTop: clear.top,
     marginLeft: clear.left,
     paddingTop: clear.top ? 0 : insets.top + space.lg,
-  };
+  }; // Only beside the player does it reach the screen's side, where a turned phone has its notch.
+  const safeArea = { paddingBottom: insets.bottom, paddingRight: clear.left ? insets.right : 0 };
+
   return (
     <Modal
       aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       visible={visible}
       onDismiss={onHidden}
       onRequestClose={onClose}
@@ -67,7 +69,7 @@ export function Dialog({
           />
           <View
             onAccessibilityEscape={onClose}
-            style={[styles.sheet, isWide && styles.panel, { paddingBottom: insets.bottom }]}
+            style={[styles.sheet, isWide && styles.panel, safeArea]}
           >
             <View style={styles.header}>
               <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Announcement } from './announcement';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -23,6 +24,8 @@ export function Notice({ icon, message, action, style }: NoticeProps): ReactNode
       <Text variant="caption" style={styles.message}>
         {message}
       </Text>
+      {/* iOS has no live regions. */}
+      {Platform.OS === 'ios' && <Announcement words={message} onAppearing />}
       {action && <Button {...action} kind="plain" style={styles.action} />}
     </View>
   );

@@ -5,7 +5,8 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { radius, size, space, themedStyles, typography, useColors } from './theme';
+import { radius, size, space, themedStyles, typography } from './theme';
+import { useInputColors } from './use-input-colors';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -15,7 +16,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useInputColors();
   const input = useRef<TextInput>(null);
 
   function clear(): void {
@@ -33,8 +34,7 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.quiet}
-        selectionColor={colors.accent}
+        {...inputColors}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,26 +1,39 @@
-import type { ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from './text';
-import { radius, size, space, themedStyles, typography, useColors } from './theme';
+import { radius, size, space, themedStyles, typography } from './theme';
+import { useInputColors } from './use-input-colors';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   error?: string | null;
 }
 
-export function TextField({ label, error, ...props }: TextFieldProps): ReactNode {
+/** Android opens no keyboard for a field that is focused before its dialog's window is. */
+const WINDOW_FOCUS_MS = 200;
+
+export function TextField({ label, error, autoFocus, ...props }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useInputColors();
+  const input = useRef<TextInput>(null);
+  const focusesLate = autoFocus && Platform.OS === 'android';
+  useEffect(() => {
+    if (!focusesLate) return;
+    const timer = setTimeout(() => input.current?.focus(), WINDOW_FOCUS_MS);
+    return () => clearTimeout(timer);
+  }, [focusesLate]);
+
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="label">
         {label}
       </Text>
       <TextInput
+        ref={input}
         aria-label={label}
-        placeholderTextColor={colors.quiet}
-        selectionColor={colors.accent}
+        autoFocus={autoFocus && !focusesLate}
+        {...inputColors}
         {...props}
         style={[styles.input, props.multiline && styles.multiline, !!error && styles.invalid]}
       />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { Announcement } from './announcement';
 import { typography, useColors, type ColorRole } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -19,10 +20,18 @@ export function Text({
   const colors = useColors();
   // Left, not natural: a right-to-left title would otherwise drift away from its thumbnail.
   const textAlign = centered ? 'center' : 'left';
+  const isAlert = props.role === 'alert';
+  // On a phone, text ignores both of these.
+  const isSpoken = isAlert || props['aria-live'] === 'polite';
   return (
-    <NativeText
-      {...props}
-      style={[typography[variant], { color: colors[color], textAlign }, style]}
-    />
+    <>
+      <NativeText
+        {...props}
+        style={[typography[variant], { color: colors[color], textAlign }, style]}
+      />
+      {isSpoken && typeof props.children === 'string' && (
+        <Announcement words={props.children} onAppearing={isAlert} />
+      )}
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -34,6 +34,8 @@ function present(): void {
 export function showToast(message: string, action?: ToastContent['action']): void {
   latest = { content: { message, action }, shown: false };
   present();
+  // A phone's keyboard would hide it, and above the keyboard it could cover the player.
+  if (Platform.OS !== 'web') Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -80,7 +82,13 @@ export function ToastHost(): ReactNode {
     return present;
   }, []);
   return (
-    <Toast config={CONFIG} type="message" position="bottom" bottomOffset={bottom + ABOVE_TAB_BAR} />
+    <Toast
+      config={CONFIG}
+      type="message"
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={bottom + ABOVE_TAB_BAR}
+    />
   );
 }
 

@@ -34,7 +34,9 @@ export function RadiusField({ value, onChange }: RadiusFieldProps): ReactNode {
           onPress={() => onChange(Math.max(min, value - 1))}
         />
         <Slider
-          aria-label="Radius"
+          // The native slider is handed its props as they are, and knows no `aria-` names.
+          accessibilityLabel="Radius"
+          accessibilityValue={{ text: `${value} km` }}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { SectionList } from 'react-native';
+import { ScrollView, SectionList } from 'react-native';
 
 import { groupByDay } from '@/core/days';
 import { titleOf } from '@/core/entry';
@@ -49,17 +49,19 @@ function RecentList({ entries }: { entries: RecentActivity[] }): ReactNode {
 
   if (entries.length === 0) {
     return (
-      <EmptyState
-        icon={Clock}
-        title="Nothing here yet"
-        message="Places and videos that you open will be listed here, by day."
-      >
-        <Button
-          label="Explore the Map"
-          kind="primary"
-          onPress={() => router.navigate(routes.map())}
-        />
-      </EmptyState>
+      <ScrollView>
+        <EmptyState
+          icon={Clock}
+          title="Nothing here yet"
+          message="Places and videos that you open will be listed here, by day."
+        >
+          <Button
+            label="Explore the Map"
+            kind="primary"
+            onPress={() => router.navigate(routes.map())}
+          />
+        </EmptyState>
+      </ScrollView>
     );
   }
   return (

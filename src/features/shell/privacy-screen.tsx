@@ -14,7 +14,7 @@ const SECTIONS = {
   'No account, no server':
     'We run no server and collect nothing. The app has no analytics, and the map’s telemetry is off.',
   'What is on this device':
-    'Your Trails, notes, Recent, hidden channels and settings. YouTube’s answers are cached for 24 hours. The details of videos that you saved or viewed are refreshed, or blanked, within 30 days.',
+    'Your Trails, notes, Recent, hidden channels and settings. YouTube’s answers are cached for 24 hours. The details of videos that you saved or viewed are refreshed, or blanked, within 30 days. A phone’s own backup, if it is on, includes what you saved.',
   'Your location':
     'It is used only to centre the map. It is rounded to about a kilometre at once, and never stored. Centring on it searches nothing.',
   'What others see':
@@ -23,7 +23,7 @@ const SECTIONS = {
   Sharing:
     'A link or a file holds what you chose to share, and goes only where you send it. Notes go in a link only when you tick them. Anyone who has a Trail’s link can read it, and in a browser so can YouTube’s player.',
   'Deleting your data':
-    '“Delete all my data”, in Settings, removes everything that the app has stored.',
+    '“Delete all my data”, in Settings, removes your Trails, notes, Recent, settings and cache. Map tiles and the player’s cookies go when you remove the app, or clear your browser’s data.',
 };
 
 const POLICIES = {

@@ -13,9 +13,12 @@ import { Startup } from './startup';
 import { useUpkeep } from './use-upkeep';
 import { WelcomeScreen } from './welcome-screen';
 
+/** From iOS 26 a swipe anywhere goes back, which would take a drag from the slider or a map. */
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function Screens(): ReactNode {
   useUpkeep();
-  return <Stack screenOptions={{ headerShown: false }} screenLayout={withBoundary} />;
+  return <Stack screenOptions={STACK_OPTIONS} screenLayout={withBoundary} />;
 }
 
 /** No screen is mounted before the agreement, so nothing can be sent. A link waits in the router. */

@@ -4,6 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/ui/icon';
@@ -19,10 +20,14 @@ const TABS = [
 ];
 
 const TAB_BAR_HEIGHT = 56;
+const LABEL_HEIGHT = 16;
 
 export function TabsLayout(): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // Android's labels grow with the text size. iOS magnifies one on a long press instead.
+  const growth = Platform.OS === 'android' ? LABEL_HEIGHT * (fontScale - 1) : 0;
   return (
     <Tabs
       screenLayout={withBoundary}
@@ -30,8 +35,8 @@ export function TabsLayout(): ReactNode {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.quiet,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + growth + bottom },
+        tabBarLabelStyle: { fontSize: 12, lineHeight: LABEL_HEIGHT, fontWeight: '600' },
       }}
     >
       {TABS.map(({ name, title, icon }) => (

@@ -78,6 +78,8 @@ export const ItemRow = memo(function ItemRow({ item, onMenu, onRemove, ...card }
       renderRightActions={renderBackdrop}
       rightThreshold={SWIPE_TO_REMOVE}
       overshootRight={false}
+      // A swipe to the right is left to iOS's Back.
+      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={remove}

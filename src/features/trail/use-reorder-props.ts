@@ -10,6 +10,9 @@ import type { TrailItem } from '@/core/trail';
 
 const GLIDE_MS = 150;
 
+/** The pan cancels any press once it starts, so it leaves a finger this much room to wobble. */
+const TAP_SLOP: [number, number] = [-10, 10];
+
 type ReorderProps = Pick<
   ReorderableListProps<TrailItem>,
   'panGesture' | 'animationDuration' | 'keyExtractor' | 'onDragEnd' | 'onReorder'
@@ -46,8 +49,11 @@ export function useReorderProps(move: (from: number, to: number) => void): Reord
   }, [drop]);
 
   return {
-    // Up and down only, which leaves sideways to the rows' swipes and to Back.
-    panGesture: useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]).failOffsetX([-8, 8]), []),
+    // One finger, up and down: sideways is for the rows' swipes and Back, and a pinch for the map.
+    panGesture: useMemo(
+      () => Gesture.Pan().maxPointers(1).activeOffsetY(TAP_SLOP).failOffsetX(TAP_SLOP),
+      [],
+    ),
     animationDuration: GLIDE_MS,
     keyExtractor: useCallback(({ id }: TrailItem) => `${id} ${resets}`, [resets]),
     onDragEnd: useCallback(

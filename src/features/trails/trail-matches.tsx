@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 
 import { countOf } from '@/core/format';
 import { routes } from '@/core/routes';
@@ -37,11 +37,13 @@ export function TrailMatches({
   const { trailIds, items } = query.data;
   if (trailIds.length + items.length === 0) {
     return (
-      <EmptyState
-        icon={SearchX}
-        title="No matches"
-        message="Try another word from a Trail’s name, a title or a note."
-      />
+      <ScrollView>
+        <EmptyState
+          icon={SearchX}
+          title="No matches"
+          message="Try another word from a Trail’s name, a title or a note."
+        />
+      </ScrollView>
     );
   }
   const nameOf = new Map(trails.map(({ id, name }) => [id, name]));

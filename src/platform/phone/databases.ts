@@ -4,6 +4,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Databases, Query, SqlFile, SqlValue } from '@/ports/sql';
 
+import { deletePassingFiles } from './passing-files';
+
+/** Android may give SQLite no folder for temporary files, which VACUUM and a large sort need. */
+const NO_TEMPORARY_FILES = 'temp_store = MEMORY';
+
 /** op-sqlite leaves them off. */
 const FOREIGN_KEYS = 'foreign_keys = ON';
 
@@ -16,7 +21,7 @@ const pathOf = ({ uri }: Directory): string => decodeURIComponent(new URL(uri).p
 async function toSqlFile(connection: DB, pragmas: readonly string[] = []): Promise<SqlFile> {
   const query: Query = async <Row>(sql: string, params: readonly SqlValue[] = []) =>
     (await connection.execute(sql, [...params])).rows as Row[];
-  for (const pragma of pragmas) await query(`PRAGMA ${pragma}`);
+  for (const pragma of [NO_TEMPORARY_FILES, ...pragmas]) await query(`PRAGMA ${pragma}`);
   return { withConnection: (work) => work(query) };
 }
 
@@ -39,6 +44,7 @@ export function createPhoneDatabases(storageName: string): Databases {
       cache?.close();
       cache = null;
       if (cacheFolder.exists) cacheFolder.delete();
+      deletePassingFiles();
     },
   };
 }

@@ -1,9 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { Sharing } from '@/ports/sharing';
+
+import { emptyTray } from './passing-files';
 
 export const phoneSharing: Sharing = {
   async shareText(text) {
@@ -14,10 +16,7 @@ export const phoneSharing: Sharing = {
 
   async shareFile({ name, mimeType, text }) {
     // The other app may read a file after the sheet has closed, so each stays until the next.
-    const outbox = new Directory(Paths.cache, 'outbox');
-    if (outbox.exists) outbox.delete();
-    outbox.create();
-    const file = new File(outbox, name);
+    const file = new File(emptyTray('outbox'), name);
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
@@ -28,6 +27,7 @@ export const phoneSharing: Sharing = {
     const picked = assets?.[0];
     if (!picked) return null;
     const file = new File(picked.uri);
+    await file.move(emptyTray('inbox'));
     return { name: picked.name, size: file.size, read: () => file.bytes() };
   },
 };
