@@ -23,7 +23,7 @@ export class DamagedDatabaseError extends Refusal {
 }
 
 /** By SQLite's own words, which are all that its three drivers have in common. */
-function nameDamage(error: unknown): never {
+export function nameDamage(error: unknown): never {
   const isDamage =
     /is not a database|image is malformed|malformed database|unsupported file format/;
   throw isDamage.test(String(error)) ? new DamagedDatabaseError(error) : error;

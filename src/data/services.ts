@@ -1,6 +1,6 @@
 import type { Ports } from '@/ports/ports';
 
-import { createDatabase, type Database } from './database';
+import { createDatabase, nameDamage, type Database } from './database';
 import { createLibrary, type Library } from './library/library';
 import { USER_MIGRATIONS } from './library/schema';
 import { createLocator, type Locator } from './locate';
@@ -22,7 +22,7 @@ export async function openServices(ports: Ports): Promise<Services> {
   const { databases, youtube: access, location, ...passedOn } = ports;
   const { connectivity, now, newId } = ports;
 
-  const db = createDatabase(await databases.openUser());
+  const db = createDatabase(await databases.openUser().catch(nameDamage));
   await migrate(db, USER_MIGRATIONS);
 
   const youtube = createYouTubeClient(access, connectivity, now);
