@@ -14,7 +14,6 @@ const UNTRANSPILED = [
   'supercluster',
   'kdbush',
   '@scure',
-  '@placemarkio',
 ];
 
 /** Those among them that hold Flow types, or worklets whose closures Reanimated must see. */

@@ -80,7 +80,7 @@ function report(referencePath: string): void {
 
 const referencePath = process.argv[2];
 if (referencePath === undefined) {
-  console.error('Usage: npx tsx scripts/check-landmarks.ts <reference.tsv>');
+  console.error('Usage: npm run check:landmarks -- <reference.tsv>');
   process.exitCode = 1;
 } else {
   report(referencePath);

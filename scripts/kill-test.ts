@@ -1,5 +1,5 @@
 // Kills a process at random moments while it writes the user's database, and checks what is left.
-// Usage: npx tsx scripts/kill-test.ts [--kills 200] [--seed 1]
+// Usage: npm run check:kills -- [--kills 200] [--seed 1]
 import { existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';

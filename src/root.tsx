@@ -7,22 +7,16 @@ import { createQueryClient } from '@/hooks/query-client';
 import { PortsContext } from '@/hooks/services';
 import type { Ports } from '@/ports/ports';
 
-export function Providers({ ports, children }: { ports: Ports; children: ReactNode }): ReactNode {
+/** The whole app, over whichever ports an entry point hands in. */
+export function Root({ ports }: { ports: Ports }): ReactNode {
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>
       <PortsContext value={ports}>
-        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={queryClient}>
+          <ExpoRoot context={require.context('./app')} />
+        </QueryClientProvider>
       </PortsContext>
     </GestureHandlerRootView>
-  );
-}
-
-/** The whole app, over whichever ports an entry point hands in. */
-export function Root({ ports }: { ports: Ports }): ReactNode {
-  return (
-    <Providers ports={ports}>
-      <ExpoRoot context={require.context('./app')} />
-    </Providers>
   );
 }

@@ -71,7 +71,7 @@ export async function requireItem(query: Query, itemId: string): Promise<ItemRow
   return row;
 }
 
-export async function countItems(query: Query, trailId: string): Promise<number> {
+async function countItems(query: Query, trailId: string): Promise<number> {
   const sql = 'SELECT count(*) AS count FROM TrailItem WHERE trailId = ?';
   const [row] = await query<{ count: number }>(sql, [trailId]);
   return row?.count ?? 0;
