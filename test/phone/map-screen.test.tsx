@@ -4,11 +4,6 @@ import { DeviceEventEmitter, Platform, Text } from 'react-native';
 import { launchPhone } from '../support/phone';
 import { kmFrom, LISBON } from '../support/towns';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 const videos = [
   { id: 'tram', title: 'Riding the 28', ...kmFrom(LISBON, -1, 1) },
   { id: 'tasca', title: 'Lunch', topics: ['Food'], ...kmFrom(LISBON, 1, 1) },
