@@ -30,6 +30,7 @@ export interface Lookup<T> {
 
 /** Every method throws a `YouTubeError` when it fails. None of them caches. */
 export interface YouTubeClient {
+  hasKey: boolean;
   /** Video ids. The one scarce call: a default key has 100 a day for all installs together. */
   search: (params: Params) => Promise<Page<string>>;
   videoSummaries: (videoIds: readonly string[]) => Promise<Lookup<VideoSummary>>;
@@ -88,6 +89,8 @@ export function createYouTubeClient(
   }
 
   return {
+    hasKey: access.apiKey !== null,
+
     async search(params) {
       const body = await get('search', {
         ...params,

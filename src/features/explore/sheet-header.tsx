@@ -27,8 +27,10 @@ interface SheetHeaderProps {
 }
 
 export function SheetHeader({ state, close, onRetry, children }: SheetHeaderProps): ReactNode {
-  const { title, detail } = sheetWords(state, useServices().now());
-  const { subject, failure, allowance, videos, heldOver } = state.results;
+  const { now, youtube } = useServices();
+  const { title, detail } = sheetWords(state, now());
+  const { subject, allowance, videos, heldOver } = state.results;
+  const failure = youtube.hasKey ? state.results.failure : 'missingKey';
   const place = subject?.kind === 'place' && state.selection?.kind !== 'stack' && subject.place;
   // The banner already says that these are saved ones.
   const servedOffline = failure === 'offline' && videos.length > 0 && !heldOver;
