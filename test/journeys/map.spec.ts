@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { dragFinger } from '../support/finger';
 import { expect, test } from '../support/journey';
 import {
   applyFilters,
   cardsOf,
-  dragFinger,
   expectOnMap,
   mapOf,
   panMap,

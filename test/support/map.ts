@@ -1,6 +1,8 @@
-import { expect, type CDPSession, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Point } from '@/core/map/mercator';
+
+import { dragFinger } from './finger';
 
 /** The map's name says what it has drawn: "Map, 23 videos, marker with a 5 km radius". */
 export const mapOf = (page: Page) => page.getByRole('region', { name: /^Map, / });
@@ -11,31 +13,13 @@ export const cardsOf = (page: Page) =>
   sheetOf(page).getByRole('button', { name: /, (\d+:\d\d:\d\d|LIVE)/ });
 export const pinCardsOf = (page: Page) => page.getByRole('button', { name: /^On the map: / });
 
-/** The map forgets a finger's speed after this long, and so doesn't glide on. */
-const REST_MS = 200;
-
 /** The middle of the map between the search pill and the sheet, where the app centres things. */
-export async function middleOfMap(page: Page): Promise<Point> {
+async function middleOfMap(page: Page): Promise<Point> {
   const map = (await mapOf(page).boundingBox())!;
   const pill = (await page.getByRole('button', { name: 'Search places' }).boundingBox())!;
   const sheet = (await sheetOf(page).boundingBox())!;
   const bottom = sheet.x < map.x ? map.y + map.height : sheet.y;
   return { x: map.x + map.width / 2, y: (pill.y + pill.height + 8 + bottom) / 2 };
-}
-
-/** Kept open, since ending a session puts an offline page back online. */
-const touchScreens = new WeakMap<Page, CDPSession>();
-
-export async function dragFinger(page: Page, from: Point, by: Point) {
-  const screen = touchScreens.get(page) ?? (await page.context().newCDPSession(page));
-  touchScreens.set(page, screen);
-  const at = (share: number) => [{ x: from.x + by.x * share, y: from.y + by.y * share }];
-  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
-  for (const share of [0.2, 0.4, 0.6, 0.8, 1]) {
-    await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(share) });
-  }
-  await page.waitForTimeout(REST_MS);
-  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 /** Drags the ground by this many points: a negative `x` looks further east. */
