@@ -48,6 +48,12 @@ function badge(y: number, color: string, glyph: string): Drawing {
   return { side: 46, body };
 }
 
+function countBadge(width: number): Drawing {
+  const body = `<rect x="${1 - width / 2}" y="-13.5" width="${width - 2}" height="27" rx="13.5"
+    fill="${ink}" stroke="#fff" stroke-width="2"/>`;
+  return { side: 42, body };
+}
+
 const pins = (Object.keys(ICONS) as PinCategory[]).map((category): [string, Drawing] => [
   `pin-${category}`,
   { side: 46, body: disc(PIN_RADIUS, CATEGORY_COLORS[category]) + icon(ICONS[category], 17) },
@@ -64,7 +70,8 @@ const digits = DIGITS.map((digit): [string, Drawing] => [
 
 export const MARKS: Record<string, Drawing> = {
   ...Object.fromEntries([...pins, ...digits]),
-  cluster: { side: 46, body: disc(PIN_RADIUS, ink) },
+  count: countBadge(29),
+  'count-wide': countBadge(40),
   stop: { side: 40, body: disc(14, accent) },
   saved: badge(-12.5, accent, icon(lucide.Bookmark, 9, { fill: '#fff' })),
   watched: badge(12.5, ink, icon(lucide.Check, 9, { weight: 4 })),

@@ -1,11 +1,12 @@
 import type {
+  ExpressionSpecification,
   FillLayerSpecification,
   LineLayerSpecification,
   StyleSpecification,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 
-import { DIGIT_WIDTH, MARK_PIXEL_RATIO } from '@/core/map/mark-image';
+import { COUNT_OFFSET, DIGIT_WIDTH, MARK_PIXEL_RATIO } from '@/core/map/mark-image';
 import type { SceneSource } from '@/core/map/scene';
 import type { MapScheme } from '@/ports/map';
 import { MAP_COLORS } from '@/ui/map-colors';
@@ -17,6 +18,11 @@ export type SceneLayer = { source: SceneSource } & (
 export const MARKS_LAYER = 'scene-marks';
 
 const DIGIT_PIXELS = DIGIT_WIDTH * MARK_PIXEL_RATIO;
+
+function offsetAt(shift: number): ExpressionSpecification {
+  const [x, raisedY] = [shift * DIGIT_PIXELS, -COUNT_OFFSET * DIGIT_PIXELS];
+  return ['case', ['has', 'raised'], ['literal', [x, raisedY]], ['literal', [x, 0]]];
+}
 
 /** How a scene is drawn, from the bottom up, in the style language that both engines share. */
 export function sceneLayers(scheme: MapScheme): SceneLayer[] {
@@ -60,10 +66,10 @@ export function sceneLayers(scheme: MapScheme): SceneLayer[] {
           'interpolate',
           ['linear'],
           ['get', 'shift'],
-          -2,
-          ['literal', [-2 * DIGIT_PIXELS, 0]],
-          2,
-          ['literal', [2 * DIGIT_PIXELS, 0]],
+          -4,
+          offsetAt(-4),
+          4,
+          offsetAt(4),
         ],
         'icon-allow-overlap': true,
         // Or a town's name would vanish as soon as it had videos.

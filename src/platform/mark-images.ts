@@ -2,7 +2,8 @@ import type { MarkImage } from '@/core/map/mark-image';
 
 /** Drawn by `scripts/draw-assets.ts`. */
 export const MARK_IMAGES: Record<MarkImage, number> = {
-  cluster: require('@assets/marks/cluster.png'),
+  count: require('@assets/marks/count.png'),
+  'count-wide': require('@assets/marks/count-wide.png'),
   'digit-0': require('@assets/marks/digit-0.png'),
   'digit-1': require('@assets/marks/digit-1.png'),
   'digit-2': require('@assets/marks/digit-2.png'),

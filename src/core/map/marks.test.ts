@@ -21,13 +21,13 @@ test.each([
   [30, ['digit-3', 'digit-0']],
   [2400, ['digit-2', 'digit-k']],
 ])('a cluster of %d shows its count', (count, digits) => {
-  expect(drawn(marksOf(crowd(count)))).toEqual(['cluster', ...digits]);
+  expect(drawn(marksOf(crowd(count)))).toEqual(['pin-travel', 'count', ...digits]);
 });
 
 test('the selected pin is drawn over the cluster that holds it', () => {
   const pins = crowd(2);
   const marks = { ...marksOf(pins), selectedPin: pins[1] };
-  expect(drawn(marks)).toEqual(['cluster', 'digit-2', 'selected', 'pin-travel']);
+  expect(drawn(marks)).toEqual(['pin-travel', 'count', 'digit-2', 'selected', 'pin-travel']);
 });
 
 test('of stops on one spot the first shows, unless another is current', () => {

@@ -4,7 +4,7 @@ import type { LatLng } from '@/core/geo';
 
 import type { Group } from './clusters';
 import { collection, pointFeature } from './geojson';
-import type { Digit, MarkImage } from './mark-image';
+import { COUNT_OFFSET, type Digit, type MarkImage } from './mark-image';
 import type { Pin } from './pin';
 
 /** A Trail's item on the map. Its number is its row's, so unlocated rows leave gaps. */
@@ -24,16 +24,18 @@ export interface Marks<S extends Stop = Stop> {
 }
 
 /** Pins nearer than this, in points, become a cluster. Of stops, only the first is drawn. */
-export const GROUP_RADIUS = { pins: 44, stops: 7 };
+export const GROUP_RADIUS = { pins: 36, stops: 7 };
 
 interface Sprite {
   image: MarkImage;
   scale: number;
   /** To the right, in digit widths. */
   shift: number;
+  raised?: boolean;
 }
 
 const EMPHASIS = 1.2;
+const COUNT_SCALE = 0.78;
 
 const sprite = (image: MarkImage, scale = 1, shift = 0): Sprite => ({ image, scale, shift });
 
@@ -49,10 +51,15 @@ function pinSprites({ category, saved, watched }: Pin, scale = 1): Sprite[] {
   return sprites;
 }
 
+/** A cluster is its first video's pin, with a count on its shoulder. */
 function groupSprites({ count, first }: Group<Pin>): Sprite[] {
   if (count === 1) return pinSprites(first);
-  const scale = 1 + Math.min(Math.floor(Math.log10(count)), 2) / 8;
-  return [sprite('cluster', scale), ...numeral(count)];
+  const digits = numeral(count, COUNT_SCALE);
+  const badge = [sprite(digits.length > 2 ? 'count-wide' : 'count', COUNT_SCALE), ...digits];
+  return [
+    sprite(`pin-${first.category}`),
+    ...badge.map((part) => ({ ...part, shift: part.shift + COUNT_OFFSET, raised: true })),
+  ];
 }
 
 function stopSprites({ number }: Stop, scale = 1): Sprite[] {
@@ -67,9 +74,8 @@ export function markShapes(marks: Marks): FeatureCollection {
     shapes.features.push(...sprites.map((each) => pointFeature(position, each)));
   };
 
-  // Under the pins: videos are often tagged at a town's own point, and their count must show.
-  if (marker) draw(marker, [sprite('marker')]);
   for (const group of pins) draw(group, groupSprites(group));
+  if (marker) draw(marker, [sprite('marker')]);
   const lastFirst = stops.map(({ first }) => first).sort((a, b) => b.number - a.number);
   for (const stop of lastFirst) draw(stop, stopSprites(stop));
   if (currentStop) draw(currentStop, [sprite('selected'), ...stopSprites(currentStop, EMPHASIS)]);

@@ -13,8 +13,8 @@ import { clamp } from './mercator';
 import type { Pin } from './pin';
 import { project, viewContains, type MapView, type Size } from './view';
 
-/** Fits a 16:9 thumbnail over YouTube's minimum of 120 by 70, a title and a quiet line or two. */
-export const PIN_CARD_SIZE: Size = { width: 148, height: 156 };
+/** Fits a 16:9 thumbnail over YouTube's minimum of 120 by 70, a title and a quiet line. */
+export const PIN_CARD_SIZE: Size = { width: 148, height: 122 };
 
 export interface PlacedCard extends CardFrame {
   pin: Pin;
@@ -26,7 +26,6 @@ export interface CardOptions {
   insets?: Insets;
   /** Whatever else floats on the map, in the map's own points. */
   controls?: readonly Rect[];
-  cardSize?: Size;
   /** The last answer. Its cards stay where they are for as long as they fit. */
   previous?: readonly PlacedCard[];
 }
@@ -40,7 +39,7 @@ interface Spot {
 }
 
 const MAX_CARDS = 5;
-const MAX_SHARE_OF_MAP = 0.25;
+const MAX_SHARE_OF_MAP = 0.35;
 /** Keeps placing linear in the number of pins. */
 const MAX_CANDIDATES = 24;
 const SPACING = 8;
@@ -69,10 +68,10 @@ function leastHarmful(spots: Spot[]): Spot | undefined {
  * covers nothing. On a map too crowded for that, one card may still cover other pins.
  */
 export function placeCards(marks: Marks, view: MapView, options: CardOptions = {}): PlacedCard[] {
-  const { insets = NO_INSETS, controls = [], cardSize = PIN_CARD_SIZE, previous = [] } = options;
+  const { insets = NO_INSETS, controls = [], previous = [] } = options;
   const { pins, stops, marker, selectedPin } = marks;
   const free = freeArea(view, insets);
-  const cardArea = Math.round(cardSize.width * cardSize.height);
+  const cardArea = Math.round(PIN_CARD_SIZE.width * PIN_CARD_SIZE.height);
   const room = Math.floor((free.width * free.height * MAX_SHARE_OF_MAP) / cardArea);
   const formerAnchors = new Map(previous.map(({ id, anchor }) => [id, anchor]));
   const markRects = [...pins, ...stops].map((mark) => pinRect(project(view, mark)));
@@ -85,12 +84,22 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
     const { id, lat, lng } = pin;
     const point = project(view, pin);
     const former = formerAnchors.get(id);
-    const reach = grow(pinRect(point), Math.max(cardSize.width, cardSize.height) + 2 * SPACING);
+    const reach = grow(
+      pinRect(point),
+      Math.max(PIN_CARD_SIZE.width, PIN_CARD_SIZE.height) + 2 * SPACING,
+    );
     const neighbours = markRects.filter((mark) => overlapArea(mark, reach) > 0);
     return (former ? [former, ...CARD_ANCHORS] : CARD_ANCHORS).map((anchor) => {
-      const rect = cardRect(point, anchor, cardSize);
+      const rect = cardRect(point, anchor, PIN_CARD_SIZE);
       return {
-        card: { id, pin, position: { lat, lng }, anchor, box: cardBox(anchor, cardSize), rect },
+        card: {
+          id,
+          pin,
+          position: { lat, lng },
+          anchor,
+          box: cardBox(anchor, PIN_CARD_SIZE),
+          rect,
+        },
         clash: cardArea - overlapArea(rect, free) + totalOverlap(rect, taken),
         hidden: totalOverlap(rect, neighbours),
       };

@@ -13,9 +13,6 @@ import { MarkBadges } from '@/ui/video-card';
 
 import { onMap } from './on-map';
 
-/** Low enough to fit above or below a pin on a phone, with the sheet half open. */
-export const CARD_SIZE = { width: 148, height: 122 };
-
 /** Placing a card needs its size beforehand, so its text doesn't grow. The list has it full size. */
 const ONE_LINE = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
 

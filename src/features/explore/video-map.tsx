@@ -18,7 +18,7 @@ import { useThrottledView } from '@/hooks/use-throttled-view';
 import { useVideoMarks } from '@/hooks/use-video-marks';
 import { useScheme } from '@/ui/theme';
 
-import { CARD_SIZE, PinCard } from './pin-card';
+import { PinCard } from './pin-card';
 import type { MapCamera } from './use-camera';
 import { useExplored } from './use-explorer';
 import type { MapActions } from './use-map-actions';
@@ -50,8 +50,7 @@ function controlsOn({ width, height }: Size, { top, bottom }: Insets): Rect[] {
 /** Remembers its last answer, so that cards stay put through a pan. */
 function createCardPlacer(): typeof placeCards {
   let previous: PlacedCard[] = [];
-  return (marks, view, options) =>
-    (previous = placeCards(marks, view, { ...options, cardSize: CARD_SIZE, previous }));
+  return (marks, view, options) => (previous = placeCards(marks, view, { ...options, previous }));
 }
 
 function useMarkedPins(videos: readonly FoundVideo[]): Pin[] {
