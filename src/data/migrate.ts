@@ -6,7 +6,7 @@ import { DamagedDatabaseError, type Database } from './database';
 /** The statements that take a file from one version to the next. */
 export type Migration = readonly string[];
 
-class NewerDatabaseError extends Refusal {
+export class NewerDatabaseError extends Refusal {
   constructor() {
     super('Your data was saved by a newer version of this app. Update the app to open it.');
   }

@@ -41,3 +41,10 @@ test('an echo, or a tab that is hidden and shown again, is no change', () => {
 test('a pan into the next copy of the world gives a real longitude', () => {
   expect(sizedTracker().update({ ...CAMERA, lng: 190 }).view.lng).toBe(-170);
 });
+
+test("a flight is still the app's after a resize", () => {
+  const tracker = sizedTracker();
+  tracker.steer('app');
+  expect(tracker.update({ ...SIZE, height: 500 }).cause).toBe('resize');
+  expect(tracker.update({ ...CAMERA, lat: 9 }).cause).toBe('app');
+});

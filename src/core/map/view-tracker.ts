@@ -38,10 +38,12 @@ export function createViewTracker(initial: Camera): ViewTracker {
       current = { ...current, ...report };
       // A map in a hidden tab has no size.
       if (current.width === 0 || current.height === 0) return null;
-      if (current.width !== reported.width || current.height !== reported.height) cause = 'resize';
-      else if (sameCamera(reported, current)) return null;
+      const isResized = current.width !== reported.width || current.height !== reported.height;
+      if (!isResized && sameCamera(reported, current)) return null;
+      // The shift that a resize forces isn't the user's. A flight carries on through it.
+      if (isResized && cause === 'user') cause = 'resize';
       reported = { ...current, lng: wrapLongitude(current.lng) };
-      return { view: reported, cause };
+      return { view: reported, cause: isResized ? 'resize' : cause };
     },
   };
 }

@@ -5,7 +5,7 @@ import type { VideoSummary } from '@/core/video';
 import { isInside, mismatch } from './circles';
 import { isCovered } from './coverage';
 import { narrow, type FoundVideo } from './narrow';
-import type { Question } from './question';
+import { fullQuestions, scopeOf, type Question } from './question';
 import type { Answer } from './request';
 import type { Target } from './subject';
 
@@ -36,13 +36,15 @@ export interface Listing {
 
 /** A map comes to rest a hair away from where it was sent. */
 const SAME_CIRCLE = 0.005;
+/** Nobody taps the same pixel twice. */
+const SAME_PLACE = 0.05;
 
 export function answersOf({ byTopic, broad }: Known): KnownAnswer[] {
   return [...byTopic.flat(), ...broad];
 }
 
-function isAnswerFor(circle: Circle | null, answer: Answer): boolean {
-  return !circle || !answer.circle || mismatch(circle, answer.circle) < SAME_CIRCLE;
+function isAnswerFor(circle: Circle | null, answer: Answer, tolerance: number): boolean {
+  return !circle || !answer.circle || mismatch(circle, answer.circle) < tolerance;
 }
 
 /** The answers that speak for the target: they date the list, and "Load more" continues them. */
@@ -50,14 +52,24 @@ export function leadingAnswers({ target, byTopic, broad }: Known): KnownAnswer[]
   const leads = (answer: KnownAnswer): boolean =>
     target.view && answer.circle
       ? isInside(answer.circle, target.view)
-      : isAnswerFor(target.circle, answer);
+      : isAnswerFor(target.circle, answer, SAME_PLACE);
   const leading = byTopic.flatMap((answers) => answers.find(leads) ?? []);
   return leading.length > 0 || byTopic.length === 1 ? leading : broad.filter(leads).slice(0, 1);
 }
 
+/** What a deliberate request searches: every topic, but for those that a place has answers to. */
+export function questionsToAsk(known: Known): Question[] {
+  const answered = known.target.view ? [] : leadingAnswers(known).map(({ scope }) => scope);
+  return fullQuestions(known.target.filters).filter(
+    (question) => !answered.includes(scopeOf(question)),
+  );
+}
+
 /** Whether this very circle was searched, for every topic. */
 export function wasSearched({ byTopic }: Known, circle: Circle): boolean {
-  return byTopic.every((answers) => answers.some((answer) => isAnswerFor(circle, answer)));
+  return byTopic.every((answers) =>
+    answers.some((answer) => isAnswerFor(circle, answer, SAME_CIRCLE)),
+  );
 }
 
 export function coversView({ byTopic, broad }: Known, view: MapView): boolean {

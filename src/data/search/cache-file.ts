@@ -1,5 +1,5 @@
-import { createDatabase, type Database } from '@/data/database';
-import { migrate, type Migration } from '@/data/migrate';
+import { createDatabase, DamagedDatabaseError, nameDamage, type Database } from '@/data/database';
+import { migrate, NewerDatabaseError, type Migration } from '@/data/migrate';
 import type { Databases, Query } from '@/ports/sql';
 
 const MIGRATIONS: readonly Migration[] = [
@@ -40,8 +40,11 @@ export async function keepNewest(
   );
 }
 
-/** SQLite's words for trouble around the file, which a new file wouldn't cure. */
-const NOT_DAMAGE = /disk is full|disk I\/O error|is locked/;
+/** Anything else, such as a full disk or a frozen tab, is trouble that a new file wouldn't cure. */
+function isUnusable(error: unknown): boolean {
+  const isKnown = error instanceof DamagedDatabaseError || error instanceof NewerDatabaseError;
+  return isKnown || /no such (table|column)|^(Syntax|Type)Error|malformed JSON/.test(String(error));
+}
 
 /** The cache's database. It opens on first use, and is replaced whenever it shows damage. */
 export interface CacheFile {
@@ -63,7 +66,7 @@ export function createCacheFile(databases: Databases): CacheFile {
 
   async function open(): Promise<Database> {
     if (opened) return opened;
-    const db = createDatabase(await databases.openCache());
+    const db = createDatabase(await databases.openCache().catch(nameDamage));
     await migrate(db, MIGRATIONS);
     return (opened = db);
   }
@@ -77,7 +80,7 @@ export function createCacheFile(databases: Databases): CacheFile {
     try {
       return await work(await open());
     } catch (error) {
-      if (NOT_DAMAGE.test(String(error))) throw error;
+      if (!isUnusable(error)) throw error;
       await remove();
       return work(await open());
     }

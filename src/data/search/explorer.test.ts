@@ -118,18 +118,24 @@ describe('"Search this area"', () => {
 });
 
 describe('a move made by the app', () => {
-  it('keeps the list, cancels the settle, and is not searched by Apply', async () => {
-    const map = startExploring({ videos: TWO_TOWNS });
-    await map.pan(viewOf(LISBON));
-    await map.pan(shifted(viewOf(LISBON), 900), 300);
-    map.explorer.viewChanged({ view: viewOf(PORTO), cause: 'app' });
-    await pass(5000);
-    expect(map.listed()).toEqual(['lisbon0', 'lisbon1']);
-    expect(map.explorer.getSnapshot()).toMatchObject({ offersSearch: true, strayed: true });
+  it.each([
+    ['app', 2],
+    ['locator', 1],
+  ])(
+    'by the %s keeps the list and cancels the settle. Apply then leaves %d searches made',
+    async (cause, searches) => {
+      const map = startExploring({ videos: TWO_TOWNS });
+      await map.pan(viewOf(LISBON));
+      await map.pan(shifted(viewOf(LISBON), 900), 300);
+      map.explorer.viewChanged({ view: viewOf(PORTO), cause });
+      await pass(5000);
+      expect(map.listed()).toEqual(['lisbon0', 'lisbon1']);
+      expect(map.explorer.getSnapshot()).toMatchObject({ offersSearch: true, strayed: true });
 
-    await map.apply({ categories: ['food'] });
-    expect(map.searches()).toHaveLength(1);
-  });
+      await map.apply({ categories: ['food'] });
+      expect(map.searches()).toHaveLength(searches);
+    },
+  );
 });
 
 describe('a place', () => {
@@ -177,6 +183,15 @@ describe('a place', () => {
     expect(map.searches()).toEqual([expect.objectContaining({ q: 'sintra' })]);
     expect(map.searches()[0].location).toBeUndefined();
     expect(map.listed()).toEqual(['palace']);
+  });
+
+  it('reuses the answer to a tap on almost the same spot', async () => {
+    const map = startExploring({ videos: TWO_TOWNS });
+    for (const north of [0, 0.001, 0.003])
+      await map.open({ place: { ...LISBON, lat: LISBON.lat + north } });
+    expect([map.searches().length, map.listed()]).toEqual([1, ['lisbon0', 'lisbon1']]);
+    await map.open({ place: { ...LISBON, lat: LISBON.lat + 0.02 } });
+    expect(map.searches()).toHaveLength(2);
   });
 
   it("uses a sender's filters until it is panned out of sight", async () => {

@@ -1,6 +1,6 @@
 import type { FilterSettings } from '@/core/filters';
 import { viewContains, type MapView } from '@/core/map/view';
-import type { ViewChange } from '@/core/map/view-tracker';
+import type { MoveCause } from '@/core/map/view-tracker';
 import { fullQuestions, scopeOf } from '@/core/search/question';
 import { NO_RESULTS, type Allowance, type Results } from '@/core/search/results';
 import { targetOf, type PlaceSubject, type Subject } from '@/core/search/subject';
@@ -14,9 +14,12 @@ export const SETTLE_MS = 600;
 /** Zooming this far from a place, like panning it out of sight, asks about somewhere else. */
 const PLACE_ZOOM_RANGE = 1.5;
 
+/** Who moved the map. `locator` is the app centring on the user's position. */
+export type Pilot = MoveCause | 'locator';
+
 /** The Map's whole search path. A screen only tells it what the user did, and renders its snapshot. */
 export interface Explorer extends Pick<Display, 'subscribe' | 'getSnapshot'> {
-  viewChanged: (change: ViewChange) => void;
+  viewChanged: (change: { view: MapView; cause: Pilot }) => void;
   /** Apply. It searches if what is asked has changed. */
   setFilters: (filters: FilterSettings) => void;
   setHiddenChannels: (channelIds: Iterable<string>) => void;
@@ -46,7 +49,7 @@ export function createExplorer(sources: Sources, initialFilters: FilterSettings)
   let settle: ReturnType<typeof setTimeout> | undefined;
   let zoomAtPlace = 0;
   let hasAsked = false;
-  /** False where the app put the map, which may be on the user's own position. */
+  /** False at launch, and where the app has centred on the user's own position. */
   let viewIsChosen = false;
 
   const openedPlace = (): PlaceSubject | null =>
@@ -99,9 +102,9 @@ export function createExplorer(sources: Sources, initialFilters: FilterSettings)
     afterSettle('ifUncovered');
   }
 
-  function appMoved(to: MapView): void {
+  function appMoved(to: MapView, by: Pilot): void {
     const subject = latest?.subject;
-    viewIsChosen = subject?.kind === 'place' && viewContains(to, subject.place);
+    viewIsChosen = by !== 'locator';
     zoomAtPlace = to.zoom;
     clearTimeout(settle);
     if (!hasAsked) afterSettle('nothing');
@@ -125,7 +128,7 @@ export function createExplorer(sources: Sources, initialFilters: FilterSettings)
       view = change.view;
       if (!latest) askOfView('nothing');
       if (change.cause === 'user') userMoved(view);
-      if (change.cause === 'app') appMoved(view);
+      else if (change.cause !== 'resize') appMoved(view, change.cause);
       follower.follow();
     },
 

@@ -1,5 +1,11 @@
-import { answersOf, coversView, leadingAnswers, type Known } from '@/core/search/known';
-import { fullQuestions, panQuestion } from '@/core/search/question';
+import {
+  answersOf,
+  coversView,
+  leadingAnswers,
+  questionsToAsk,
+  type Known,
+} from '@/core/search/known';
+import { panQuestion } from '@/core/search/question';
 import type { Allowance } from '@/core/search/results';
 import type { Target } from '@/core/search/subject';
 import { failureOf, type YouTubeFailure } from '@/core/youtube-failure';
@@ -55,7 +61,7 @@ export function createInquirer(sources: Sources): (inquiry: Inquiry) => Promise<
       ifUncovered: searchIfUncovered,
       everyTopic: () =>
         waitFor(() =>
-          fullQuestions(filters).map((question) => searcher.search({ question, circle })),
+          questionsToAsk(known).map((question) => searcher.search({ question, circle })),
         ),
       // A page that came without its details is completed before another is asked for.
       nextPage: () =>

@@ -1,8 +1,8 @@
 import { useMemo, useRef, useState, type RefCallback } from 'react';
 
 import type { Camera, MapView } from '@/core/map/view';
-import type { MoveCause, ViewChange } from '@/core/map/view-tracker';
-import type { Explorer } from '@/data/search/explorer';
+import type { ViewChange } from '@/core/map/view-tracker';
+import type { Explorer, Pilot } from '@/data/search/explorer';
 import type { MapHandle } from '@/ports/map';
 
 export interface MapCamera {
@@ -13,14 +13,14 @@ export interface MapCamera {
   /** Whether anyone has moved the map since launch. */
   hasMoved: () => boolean;
   /** A flight `by` the user, such as a zoom into a cluster, settles as a pan does. */
-  flyTo: (camera: Camera, options?: { by?: MoveCause; durationMs?: number }) => void;
+  flyTo: (camera: Camera, options?: { by?: Pilot; durationMs?: number }) => void;
 }
 
 /** Moves the map, and tells the explorer of every move and whose it was. */
 export function useCamera(explorer: Explorer): MapCamera {
   const map = useRef<MapHandle>(null);
   const view = useRef<MapView>(null);
-  const pilot = useRef<MoveCause>(null);
+  const pilot = useRef<Pilot>(null);
   const [hasView, setHasView] = useState(false);
 
   return useMemo(

@@ -81,7 +81,7 @@ export function useMapActions(
         return camera.flyTo(hit.camera, { by: inPlace ? 'app' : 'user' });
       }
       case 'stop':
-        return router.push(routes.trail(hit.stop.trailId));
+        return router.navigate(routes.trail(hit.stop.trailId));
       case 'ground':
         // Tapping away from an open card only closes it, which costs no search.
         return selection?.kind === 'pin' ? setSelection(null) : dropMarker(hit.position);
@@ -96,7 +96,7 @@ export function useMapActions(
     centreOn(position, durationMs) {
       setSelection(null);
       explorer.closePlace();
-      camera.flyTo(cameraAt(position, ZOOM.town, insets), { durationMs });
+      camera.flyTo(cameraAt(position, ZOOM.town, insets), { by: 'locator', durationMs });
     },
     searchThisArea() {
       setSelection(null);
