@@ -35,7 +35,7 @@ function Playing({ ref, video, startSec, onEvent }: PlayerProps & { video: Video
   const lengthSec = isLive ? Infinity : lengthInSeconds(video);
   const { seconds, isPlaying, seekTo, pause } = usePlayback(startSec, lengthSec, onEvent);
   const picture = useMemo(() => thumbnailDataUri(video.id), [video.id]);
-  useImperativeHandle(ref, () => ({ seekTo, pause }));
+  useImperativeHandle(ref, () => ({ seekTo }));
 
   return (
     <View role="group" aria-label="Sample player" style={styles.player}>

@@ -5,6 +5,7 @@ import type { PlayerHandle, PlayerProps } from '@/ports/player';
 interface Playback extends PlayerHandle {
   seconds: number;
   isPlaying: boolean;
+  pause: () => void;
 }
 
 /** A clock that runs as a video would, and reports what a player does. */

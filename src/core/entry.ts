@@ -1,4 +1,3 @@
-import { countOf, joinDetails } from './format';
 import { isLocated, type LatLng } from './geo';
 import type { Stop } from './map/marks';
 import type { NamedPlace } from './place';
@@ -63,13 +62,4 @@ export function stopsOf(entries: readonly Entry[]): Stop[] {
     const location = locationOf(entry);
     return location ? { ...location, id: String(index), number: index + 1 } : [];
   });
-}
-
-/** `3 videos · 1 place` */
-export function summarise(items: readonly Pick<Entry, 'kind'>[]): string {
-  const counts = (['video', 'place', 'playlist'] as const).map((kind) => {
-    const count = items.filter((item) => item.kind === kind).length;
-    return count > 0 && countOf(count, kind);
-  });
-  return joinDetails(...counts) || 'No items';
 }

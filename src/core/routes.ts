@@ -4,7 +4,7 @@ import { packParam } from './route-param';
 /** The paths through which features reach each other. */
 export const routes = {
   map: (focus?: MapFocus): string => (focus ? `/?focus=${packParam(focus)}` : '/'),
-  placeSearch: '/search',
+  placeSearch: (name?: string): string => (name ? `/search?name=${packParam(name)}` : '/search'),
   filters: '/filters',
   video: (videoId: string, startSec?: number): string =>
     `/video/${videoId}${startSec ? `?t=${startSec}` : ''}`,

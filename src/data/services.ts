@@ -27,6 +27,6 @@ export async function openServices(ports: Ports): Promise<Services> {
 
   const youtube = createYouTubeClient(access, connectivity, now);
   const cache = createSearchCache(databases, now);
-  const library = createLibrary({ db, now, newId, youtube, cachedVideos: cache.videos });
+  const library = createLibrary({ db, now, newId, youtube, cache });
   return { ...passedOn, ...library, db, youtube, cache, locator: createLocator(location) };
 }

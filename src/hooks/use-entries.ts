@@ -26,7 +26,7 @@ export function useEntries(drafts: readonly ItemDraft[]): Entries {
   const known = useLibrary(['entries', refIds], () => resolveEntries(services, drafts, 'known'));
   const refreshed = useQuery({
     queryKey: ['refreshed entries', refIds, useIsOnline()],
-    queryFn: () => resolveEntries(services, drafts, 'refresh'),
+    queryFn: () => resolveEntries(services, drafts, 'summaries'),
     enabled: useIsForeground(),
   });
   return {

@@ -3,7 +3,6 @@ import type { ComponentType, Ref } from 'react';
 export interface PlayerHandle {
   /** Moves to that second and plays from there. */
   seekTo: (seconds: number) => void;
-  pause: () => void;
 }
 
 export type PlayerEvent =

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from './go-back';
+import { goBack } from './navigation';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';

@@ -45,6 +45,10 @@ export function showWriteFailure(error: unknown): void {
   showToast(messageFor(error, WRITE_FAILED));
 }
 
+export function offerUndo(message: string, undo: () => Promise<unknown>): void {
+  showToast(message, { label: 'Undo', onPress: () => void undo().catch(showWriteFailure) });
+}
+
 function ToastCard({ isVisible, hide, props }: ToastConfigParams<ToastContent>): ReactNode {
   const styles = useStyles();
   const { message, action } = props;

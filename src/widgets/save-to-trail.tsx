@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { formatDuration } from '@/core/format';
 import { refIdOf, type Trail } from '@/core/trail';
 import type { ItemDraft } from '@/core/trail-draft';
-import { resolveEntries } from '@/data/library/resolve-entries';
+import { keepForOffline } from '@/data/library/resolve-entries';
 import { DuplicateItemError } from '@/data/library/trail-rows';
 import { useServices } from '@/hooks/services';
 import { useLibrary } from '@/hooks/use-library';
-import { showToast } from '@/ui/toast';
+import { offerUndo, showToast } from '@/ui/toast';
 
 import { TrailPicker } from './trail-picker';
 
@@ -29,8 +29,7 @@ export function SaveToTrail({
 
   function confirm(trail: Trail): void {
     showToast(`Saved to ${trail.name}`);
-    // Keeps its details for offline use. If YouTube can't be reached, upkeep does that later.
-    resolveEntries(services, [item], 'refresh').catch(() => undefined);
+    keepForOffline(services, [item]);
   }
 
   async function saveTo(trail: Trail): Promise<void> {
@@ -40,8 +39,10 @@ export function SaveToTrail({
     } catch (error) {
       const startSec = item.kind === 'video' ? item.startSec : undefined;
       if (!(error instanceof DuplicateItemError) || startSec === undefined) throw error;
-      await trailItems.setStart(error.itemId, startSec);
-      showToast(`Starts at ${formatDuration(startSec)} in ${trail.name}`);
+      const earlier = await trailItems.setStart(error.itemId, startSec);
+      offerUndo(`Starts at ${formatDuration(startSec)} in ${trail.name}`, () =>
+        trailItems.setStart(error.itemId, earlier),
+      );
     }
   }
 

@@ -19,11 +19,11 @@ export function useShareText(): (text: string) => Promise<void> {
 }
 
 /** Shares a place, a video or a playlist. A Trail has choices to make: see `ShareTrailDialog`. */
-export function useShare(): (destination: Destination, title?: string) => void {
+export function useShare(): (destination: Destination) => void {
   const { webUrl } = useServices();
   const shareText = useShareText();
-  return (destination, title) => {
-    const text = sharedText(destination, webUrl, title);
+  return (destination) => {
+    const text = sharedText(destination, webUrl);
     if (text) void shareText(text);
     else showToast('This is too large for a link.');
   };

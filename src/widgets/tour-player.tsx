@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { isAboutTheVideo } from '@/core/player/obstacle';
 import type { TourVideo } from '@/core/player/tour';
+import { keepForOffline } from '@/data/library/resolve-entries';
 import { useServices } from '@/hooks/services';
 import { useEntries } from '@/hooks/use-entries';
 
@@ -16,15 +17,14 @@ interface TourPlayerProps {
 
 /** Plays one stop of a tour. */
 export function TourPlayer({ stop, onEnded, onRefused }: TourPlayerProps): ReactNode {
-  const { recent, videos } = useServices();
+  const services = useServices();
   const videoId = stop.refId;
   const lookup = useEntries(stop.video ? [] : [{ kind: 'video', videoId }]);
   const [found] = lookup.entries ?? [];
 
   async function remember(): Promise<void> {
-    await recordVideoView(recent, videoId);
-    // Keeps its details for offline use. If YouTube can't be reached, upkeep does that later.
-    await videos.refresh([videoId]).catch(() => undefined);
+    await recordVideoView(services.recent, videoId);
+    keepForOffline(services, [{ kind: 'video', videoId }]);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { countByKind } from '@/core/files/count-by-kind';
+import { countByKind } from '@/core/count-by-kind';
 import { placesFile, type ExportFormat } from '@/core/files/export-places';
 import type { TrailDraft } from '@/core/trail-draft';
 import { useServices } from '@/hooks/services';

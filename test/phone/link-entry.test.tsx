@@ -93,6 +93,12 @@ test.each([
   expect(phone.youtube.requests).toEqual([]);
 });
 
+test('a map link that holds only a name starts a search for it', async () => {
+  const phone = await launchPhone({ launchUrl: 'geo:0,0?q=Gullfoss', standIn });
+  await phone.agree();
+  expect(await screen.findByDisplayValue('Gullfoss')).toBeOnTheScreen();
+});
+
 test('addresses that the system uses for itself are not bad links, and close nothing', async () => {
   const launchUrl = 'app://expo-development-client/?url=http%3A%2F%2Flocalhost%3A8081';
   const phone = await launchPhone({ launchUrl, standIn });

@@ -49,7 +49,7 @@ export async function openStores(videos: VideoSpec[]) {
   await migrate(db, USER_MIGRATIONS);
   const cache = createSearchCache(databases, now);
   const newId = () => `id-${(ids += 1)}`;
-  const library = createLibrary({ db, now, newId, youtube, cachedVideos: cache.videos });
+  const library = createLibrary({ db, now, newId, youtube, cache });
   return {
     ...library,
     db,

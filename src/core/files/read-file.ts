@@ -14,8 +14,9 @@ import { isZip, unpackKmz } from './unpack-kmz';
 
 export type FileContent = ({ kind: 'trails' } & ImportPlan) | { kind: 'backup'; backup: Backup };
 
-interface UnreadFile {
+export interface UnreadFile {
   name: string;
+  /** Known before reading, so that an oversized file is refused at once. */
   size: number;
   read: () => Promise<Uint8Array>;
 }

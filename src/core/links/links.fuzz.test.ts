@@ -103,8 +103,8 @@ function expectSound(parsed) {
 
 test('every link that is written reads back the same', () => {
   fc.assert(
-    fc.property(destination, unicode(40), (thing, title) => {
-      for (const text of [appLink(thing), webLink(thing, SITE), sharedText(thing, null, title)]) {
+    fc.property(destination, (thing) => {
+      for (const text of [appLink(thing), webLink(thing, SITE), sharedText(thing, null)]) {
         expect(parseInput(text, SITE)).toEqual({ kind: 'destination', destination: thing });
       }
     }),

@@ -28,7 +28,8 @@ export interface TrailItemStore {
   moveToTrail: (itemId: string, trailId: string) => Promise<void>;
   moveToNewTrail: (itemId: string, name: string) => Promise<Trail>;
   setNote: (itemId: string, note: string) => Promise<void>;
-  setStart: (itemId: string, startSec: number | null) => Promise<void>;
+  /** Gives the start that it had. */
+  setStart: (itemId: string, startSec: number | null) => Promise<number | null>;
   /**
    * Swaps a new stream in for one that has ended, keeping its position and note, in every Trail that
    * doesn't hold the new one already. Gives the number of Trails changed.
@@ -114,9 +115,10 @@ export function createTrailItemStore({ db, now, newId }: LibraryDependencies): T
       }),
 
     setStart: (itemId, startSec) =>
-      change(itemId, async (query) => {
+      change(itemId, async (query, row) => {
         const whole = Math.floor(startSec ?? 0) || null;
         await query('UPDATE TrailItem SET startSec = ? WHERE id = ?', [whole, itemId]);
+        return row.startSec;
       }),
 
     replaceVideo: (endedId, liveId) =>

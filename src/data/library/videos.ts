@@ -1,8 +1,8 @@
 import { chunk } from '@/core/chunk';
 import type { VideoEntry } from '@/core/entry';
 import { isFresh, LIFETIME_MS } from '@/core/freshness';
-import type { VideoSummary } from '@/core/video';
-import { PAGE_SIZE, type YouTubeClient } from '@/data/youtube/client';
+import { readSummaries, type Sources } from '@/data/search/summaries';
+import { PAGE_SIZE } from '@/data/youtube/client';
 
 import { timestamp, type LibraryDependencies } from './dependencies';
 import { toVideoEntry } from './entry-rows';
@@ -28,6 +28,8 @@ export interface KnownVideo extends VideoEntry {
 export interface VideoStore {
   /** What the device knows, from the library or the cache. One for each id, and never a call. */
   known: (videoIds: readonly string[]) => Promise<KnownVideo[]>;
+  /** The same, with what is unknown or stale read through the cache. For a list that isn't stored. */
+  summaries: (videoIds: readonly string[]) => Promise<KnownVideo[]>;
   /**
    * The same, after fetching those that are unknown or stale, 50 at a time. What it learns is kept
    * for those that a Trail or Recent holds. Throws a `YouTubeError` at the first batch that fails.
@@ -36,15 +38,12 @@ export interface VideoStore {
   refresh: (videoIds: readonly string[], doubtedAt?: number) => Promise<KnownVideo[]>;
 }
 
-export interface VideoStoreDependencies extends LibraryDependencies {
-  youtube: YouTubeClient;
-  cachedVideos: (videoIds: readonly string[]) => Promise<VideoSummary[]>;
-}
+export type VideoStoreDependencies = LibraryDependencies & Sources;
 
 type Rows = Map<string, VideoRow>;
 
 export function createVideoStore(dependencies: VideoStoreDependencies): VideoStore {
-  const { db, now, youtube, cachedVideos } = dependencies;
+  const { db, now, youtube, cache } = dependencies;
 
   /** Lays newer rows over `rows`, and gives them as they should be stored. */
   function merge(rows: Rows, newer: VideoRow[]): VideoRow[] {
@@ -59,7 +58,7 @@ export function createVideoStore(dependencies: VideoStoreDependencies): VideoSto
       const { video, state } = toVideoEntry(id, rows.get(id), now());
       return !video && state !== 'gone';
     });
-    const cached = unknown.length > 0 ? await cachedVideos(unknown) : [];
+    const cached = unknown.length > 0 ? await cache.videos(unknown) : [];
     return [rows, merge(rows, cached.map(summaryRow))];
   }
 
@@ -90,6 +89,17 @@ export function createVideoStore(dependencies: VideoStoreDependencies): VideoSto
   return {
     async known(videoIds) {
       const [rows] = await readLocal(videoIds);
+      return videoIds.map((id) => toKnown(id, rows.get(id)));
+    },
+
+    async summaries(videoIds) {
+      const rows = await db.read((query) => readVideoRows(query, videoIds));
+      const due = videoIds.filter((id) => !isCurrent(rows.get(id)));
+      const read = [...(await readSummaries(dependencies, due))];
+      merge(
+        rows,
+        read.map(([id, video]) => (video ? summaryRow(video) : goneRow(id, timestamp(now)))),
+      );
       return videoIds.map((id) => toKnown(id, rows.get(id)));
     },
 

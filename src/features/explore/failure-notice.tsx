@@ -6,7 +6,13 @@ import { FAILURE_MESSAGES, type YouTubeFailure } from '@/core/youtube-failure';
 import { Notice } from '@/ui/notice';
 
 /** Of the others, being offline retries by itself, and the rest would only fail again. */
-const WORTH_RETRYING: YouTubeFailure[] = ['timeout', 'network', 'serverError', 'badResponse'];
+const WORTH_RETRYING: YouTubeFailure[] = [
+  'timeout',
+  'burst',
+  'network',
+  'serverError',
+  'badResponse',
+];
 
 interface FailureNoticeProps {
   failure: YouTubeFailure;

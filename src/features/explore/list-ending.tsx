@@ -20,6 +20,7 @@ import { isWorldView } from './sheet-words';
 
 function adviceFor({ subject, failure, answeredAt }: Results): string {
   if (failure) return 'Areas that you searched today, your Trails and Recent still work.';
+  if (!answeredAt && subject?.kind === 'place') return 'Its results are no longer in the cache.';
   if (!answeredAt) return 'Nothing is searched until you choose where.';
   if (subject?.kind !== 'place') {
     return 'Only some videos are tagged with a position. Zoom out, or move towards a town.';
@@ -29,14 +30,36 @@ function adviceFor({ subject, failure, answeredAt }: Results): string {
     : 'No videos are tagged with a position here. A wider radius may find some.';
 }
 
-/** What comes after the cards, or in their place: "Load more", skeletons, or what to try next. */
-export function ListEnding({ explorer, state, onShow }: ListProps): ReactNode {
+function WaysOn({ explorer, state, onShow }: ListProps): ReactNode {
   const isFiltered = activeFilterCount(useSettings().filters) > 0;
-  const { results, selection } = state;
-  const { subject, videos, loading, failure, allowance, hasMore } = results;
+  const { subject, answeredAt } = state.results;
+  const widen = (
+    <Button
+      label="Widen the search"
+      icon={SlidersHorizontal}
+      onPress={() => router.navigate(routes.filters)}
+    />
+  );
+  if (subject?.kind !== 'place') {
+    return (
+      <ButtonRow>
+        {isFiltered && widen}
+        <SurpriseButton onShow={onShow} />
+      </ButtonRow>
+    );
+  }
+  if (!answeredAt)
+    return <Button label="Search again" onPress={() => explorer.openPlace(subject)} />;
+  // A sender's filters aren't the ones that Filters edits. "Use mine" stands above.
+  return !subject.sharedFilters && widen;
+}
+
+/** What comes after the cards, or in their place: "Load more", skeletons, or what to try next. */
+export function ListEnding(props: ListProps): ReactNode {
+  const { results, selection } = props.state;
+  const { videos, loading, failure, allowance, hasMore } = results;
   const isPaging = allowance === 'nextPage';
   const isEmpty = videos.length === 0 && !isWorldView(results);
-  const inPlace = subject?.kind === 'place';
 
   if (selection?.kind === 'stack') return null;
   if (isEmpty && loading && !isPaging) return <CardSkeletons />;
@@ -45,23 +68,12 @@ export function ListEnding({ explorer, state, onShow }: ListProps): ReactNode {
       {isEmpty && (
         <>
           <Text color="quiet">{adviceFor(results)}</Text>
-          {!failure && (
-            <ButtonRow>
-              {(isFiltered || inPlace) && (
-                <Button
-                  label="Widen the search"
-                  icon={SlidersHorizontal}
-                  onPress={() => router.push(routes.filters)}
-                />
-              )}
-              {!inPlace && <SurpriseButton onShow={onShow} />}
-            </ButtonRow>
-          )}
+          {!failure && <WaysOn {...props} />}
         </>
       )}
       {isPaging && failure && <FailureNotice failure={failure} />}
       {(hasMore || (isPaging && failure)) && (
-        <Button label="Load more" busy={loading} onPress={explorer.loadMore} />
+        <Button label="Load more" busy={loading} onPress={props.explorer.loadMore} />
       )}
     </View>
   );

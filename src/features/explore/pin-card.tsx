@@ -24,7 +24,7 @@ export const PinCard = memo(function PinCard({ pin }: { pin: Pin }): ReactNode {
   return (
     <Touchable
       aria-label={`On the map: ${facts.join(', ')}`}
-      onPress={() => router.push(routes.video(video.videoId))}
+      onPress={() => router.navigate(routes.video(video.videoId))}
       style={styles.card}
     >
       <VideoThumbnail video={video} width="100%">

@@ -24,7 +24,7 @@ const ResultCard = memo(function ResultCard(props: ResultCardProps): ReactNode {
     <VideoCard
       {...props}
       remark={isLocated(props.video) ? null : 'No map position'}
-      onPress={() => router.push(routes.video(props.video.videoId))}
+      onPress={() => router.navigate(routes.video(props.video.videoId))}
     />
   );
 });

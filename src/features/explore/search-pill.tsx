@@ -19,7 +19,7 @@ export function SearchPill(): ReactNode {
   const active = activeFilterCount(useSettings().filters);
   return (
     <View style={styles.pill}>
-      <Touchable onPress={() => router.push(routes.placeSearch)} style={styles.search}>
+      <Touchable onPress={() => router.navigate(routes.placeSearch())} style={styles.search}>
         <Icon of={Search} />
         <Text color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.prompt}>
           Search places
@@ -28,7 +28,7 @@ export function SearchPill(): ReactNode {
       <View style={styles.divider} />
       <Touchable
         aria-label={active > 0 ? `Filters, ${active} active` : 'Filters'}
-        onPress={() => router.push(routes.filters)}
+        onPress={() => router.navigate(routes.filters)}
         style={styles.filters}
       >
         {active > 0 ? (

@@ -45,7 +45,7 @@ export function sheetWords(state: SheetState, now: number): SheetWords {
 
   if (subject?.kind === 'place') {
     const reach = radiusKm ? `within ${Math.ceil(radiusKm)} km` : 'found by name, not by position';
-    const found = (videos.length > 0 || !failure) && `${count} ${reach}`;
+    const found = (videos.length > 0 || (!failure && answeredAt)) && `${count} ${reach}`;
     return {
       title: subject.about ? `Videos about ${subject.about}` : (placeName ?? 'Dropped pin'),
       detail: loading ? 'Searching…' : joinDetails(found, age),

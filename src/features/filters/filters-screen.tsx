@@ -8,7 +8,7 @@ import { useServices } from '@/hooks/services';
 import { useSettings } from '@/hooks/use-settings';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { goBack } from '@/ui/go-back';
+import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { space, themedStyles } from '@/ui/theme';
@@ -82,8 +82,11 @@ export function FiltersScreen(): ReactNode {
   const isApplying = useRef(false);
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
 
+  // A link closes this screen from in front of it, and can't wait for an answer.
   usePreventRemove(form.isChanged, ({ data }) =>
-    isApplying.current ? navigation.dispatch(data.action) : setHeldExit(data.action),
+    isApplying.current || !navigation.isFocused()
+      ? navigation.dispatch(data.action)
+      : setHeldExit(data.action),
   );
 
   function apply(): void {

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Backup } from '@/core/files/backup-file';
-import { countByKind } from '@/core/files/count-by-kind';
+import { countByKind } from '@/core/count-by-kind';
 import { countOf } from '@/core/format';
 import { Notice } from '@/ui/notice';
 import { Row } from '@/ui/row';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { countByKind } from '@/core/files/count-by-kind';
+import { countByKind } from '@/core/count-by-kind';
 import type { ImportPlan } from '@/core/files/plan-import';
 import type { Stop } from '@/core/map/marks';
 import type { TrailDraft } from '@/core/trail-draft';

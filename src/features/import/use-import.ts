@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { countByKind } from '@/core/files/count-by-kind';
+import { countByKind } from '@/core/count-by-kind';
 import { readFile, type FileContent } from '@/core/files/read-file';
 import { messageFor } from '@/core/refusal';
 import type { Trail } from '@/core/trail';

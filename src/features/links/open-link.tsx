@@ -9,13 +9,13 @@ import { BadLink } from '@/widgets/bad-link';
 /** Goes where a link leads, with only the Map behind it. */
 export function OpenLink({ link }: { link: ParsedInput }): ReactNode {
   useEffect(() => {
-    if (link.kind !== 'destination') return;
-    const route = routeOf(link.destination);
-    if (link.destination.kind === 'place') return router.dismissTo(route);
+    if (link.kind === 'refusal') return;
+    // A map link may hold only a name.
+    const route = link.kind === 'text' ? routes.placeSearch(link.text) : routeOf(link.destination);
+    if (link.kind !== 'text' && link.destination.kind === 'place') return router.dismissTo(route);
     router.dismissTo(routes.map());
     router.push(route);
   }, [link]);
 
-  if (link.kind === 'destination') return null;
-  return <BadLink message={link.kind === 'refusal' ? link.message : undefined} />;
+  return link.kind === 'refusal' && <BadLink message={link.message} />;
 }

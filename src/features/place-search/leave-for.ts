@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 
 import type { Destination } from '@/core/destination';
 import { routeOf } from '@/core/links/route-of';
-import { routes } from '@/core/routes';
 import { focusOn } from '@/data/places/focus-on';
 import type { PlaceSuggestion } from '@/ports/place-search';
+import { goToMap } from '@/ui/navigation';
 
 export function leaveForSuggestion(suggestion: PlaceSuggestion): void {
-  router.dismissTo(routes.map(focusOn(suggestion)));
+  goToMap(focusOn(suggestion));
 }
 
 /** Place Search leaves the stack either way, so Back from a pasted video leads to the Map. */

@@ -1,8 +1,11 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { FetchQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
+import * as v from 'valibot';
 
 import { parseInput, type ParsedInput } from '@/core/links/parse-input';
+import { unpackParam } from '@/core/route-param';
 import { useServices } from '@/hooks/services';
 import type { PlaceSuggestion } from '@/ports/place-search';
 
@@ -32,8 +35,9 @@ function read(text: string, webUrl: string | null): ParsedInput | null {
 export function usePlaceSearch(): PlaceSearchState {
   const { placeSearch, webUrl } = useServices();
   const queryClient = useQueryClient();
-  const [typed, setTyped] = useState('');
-  const [settled, setSettled] = useState('');
+  const sharedName = unpackParam(v.string(), useLocalSearchParams().name) ?? '';
+  const [typed, setTyped] = useState(sharedName);
+  const [settled, setSettled] = useState(sharedName);
 
   useEffect(() => {
     const timer = setTimeout(() => setSettled(typed), DEBOUNCE_MS);

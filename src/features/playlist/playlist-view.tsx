@@ -16,6 +16,7 @@ interface PlaylistViewProps {
   total?: number | null;
   /** A button beside "Play all". */
   action: ReactNode;
+  headerAction?: ReactNode;
 }
 
 /** A playlist's videos, on a map and in a list. A channel's uploads are a playlist too. */
@@ -25,6 +26,7 @@ export function PlaylistView({
   title = heading,
   total = null,
   action,
+  headerAction,
 }: PlaylistViewProps): ReactNode {
   const pages = usePlaylistVideos(playlistId);
   const tour = useTour();
@@ -42,7 +44,7 @@ export function PlaylistView({
     );
   }
   return (
-    <Screen title={entries ? heading : title}>
+    <Screen title={entries ? heading : title} actions={headerAction}>
       <OfflineBanner />
       {entries ? (
         <VideoList {...{ title, total, entries, pages, action }} onPlay={tour.start} />

@@ -14,7 +14,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { EntryCard } from '@/ui/entry-card';
 import { Notice } from '@/ui/notice';
-import { openEntry } from '@/ui/open-entry';
+import { openEntry } from '@/ui/navigation';
 import { space } from '@/ui/theme';
 import { MapHeader } from '@/widgets/map-header';
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -6,18 +5,18 @@ import { ScrollView, SectionList } from 'react-native';
 
 import { groupByDay } from '@/core/days';
 import { titleOf } from '@/core/entry';
-import { routes } from '@/core/routes';
 import type { RecentActivity } from '@/data/library/recent';
 import { useServices } from '@/hooks/services';
 import { useIsInView } from '@/hooks/use-is-in-view';
 import { useRecent } from '@/hooks/use-recent';
+import { useRefresh } from '@/hooks/use-refresh';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { EmptyState } from '@/ui/empty-state';
 import { EntryCard } from '@/ui/entry-card';
 import { IconButton } from '@/ui/icon-button';
 import { ListFooter } from '@/ui/list-footer';
-import { openEntry } from '@/ui/open-entry';
+import { goToMap, openEntry } from '@/ui/navigation';
 import { Pending } from '@/ui/pending';
 import { Screen } from '@/ui/screen';
 import { SectionHeading } from '@/ui/section-heading';
@@ -46,6 +45,7 @@ function RecentList({ entries }: { entries: RecentActivity[] }): ReactNode {
   const { now } = useServices();
   // The tab stays mounted, so "Today" is worked out again whenever it comes back into view.
   useIsInView();
+  useRefresh('recent', entries);
 
   if (entries.length === 0) {
     return (
@@ -55,11 +55,7 @@ function RecentList({ entries }: { entries: RecentActivity[] }): ReactNode {
           title="Nothing here yet"
           message="Places and videos that you open will be listed here, by day."
         >
-          <Button
-            label="Explore the Map"
-            kind="primary"
-            onPress={() => router.navigate(routes.map())}
-          />
+          <Button label="Explore the Map" kind="primary" onPress={goToMap} />
         </EmptyState>
       </ScrollView>
     );

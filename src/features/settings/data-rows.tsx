@@ -12,6 +12,7 @@ import { cacheSizeInBytes, clearCache, deleteAllData } from '@/data/storage';
 import { useServices } from '@/hooks/services';
 import { useIsInView } from '@/hooks/use-is-in-view';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { goToMap } from '@/ui/navigation';
 import { Row } from '@/ui/row';
 import { showToast } from '@/ui/toast';
 import { useBackUp } from '@/widgets/use-back-up';
@@ -40,7 +41,7 @@ function DeleteAllRow(): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
 
   function deleteAll(): void {
-    router.navigate(routes.map());
+    goToMap();
     deleteAllData(services)
       .then(() => showToast('All your data has been deleted'))
       .catch(() => showToast("Couldn't delete everything. Try again."));

@@ -4,7 +4,7 @@ import { useRef, useState, type ReactNode } from 'react';
 
 import { routes } from '@/core/routes';
 import type { TrailDraft } from '@/core/trail-draft';
-import { resolveEntries } from '@/data/library/resolve-entries';
+import { keepForOffline } from '@/data/library/resolve-entries';
 import { useServices } from '@/hooks/services';
 import { Button } from '@/ui/button';
 import { showToast, showWriteFailure } from '@/ui/toast';
@@ -22,8 +22,7 @@ export function SaveCopyButton({ trail }: { trail: TrailDraft }): ReactNode {
     setIsSaving(true);
     try {
       const copy = await services.trails.create(trail);
-      // Keeps the details for offline use. If YouTube can't be reached, upkeep does that later.
-      resolveEntries(services, trail.items, 'refresh').catch(() => undefined);
+      keepForOffline(services, trail.items);
       showToast('Saved to your Trails');
       router.replace(routes.trail(copy.id));
     } catch (error) {

@@ -4,7 +4,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { routeTo, stopsOf, summarise } from '@/core/entry';
+import { countByKind } from '@/core/count-by-kind';
+import { routeTo, stopsOf } from '@/core/entry';
 import type { TourEntry } from '@/core/player/tour';
 import { messageFor } from '@/core/refusal';
 import type { TrailDraft } from '@/core/trail-draft';
@@ -69,7 +70,7 @@ export function TrailPreview({ trail }: { trail: TrailDraft }): ReactNode {
         ListHeaderComponent={
           <MapHeader
             title={trail.name}
-            summary={summarise(trail.items)}
+            summary={countByKind(trail.items)}
             credited={trail.items.some(({ kind }) => kind !== 'place')}
             map={{ stops, onStopPress: ({ number }) => select(number - 1) }}
           >

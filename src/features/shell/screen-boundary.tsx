@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import { Component, type ReactElement, type ReactNode } from 'react';
 
-import { routes } from '@/core/routes';
 import { Button } from '@/ui/button';
 import { FailureState } from '@/ui/failure-state';
+import { goToMap } from '@/ui/navigation';
 
 import { Backdrop } from './backdrop';
 
@@ -11,7 +10,7 @@ export function ScreenFailure({ error, retry }: { error: unknown; retry: () => v
   return (
     <Backdrop>
       <FailureState title="This screen stopped working" error={error} onRetry={retry}>
-        <Button label="Go to the Map" onPress={() => router.dismissTo(routes.map())} />
+        <Button label="Go to the Map" onPress={goToMap} />
       </FailureState>
     </Backdrop>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
@@ -6,12 +5,13 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { stopsOf, summarise } from '@/core/entry';
-import { routes } from '@/core/routes';
+import { countByKind } from '@/core/count-by-kind';
+import { stopsOf } from '@/core/entry';
 import type { TrailWithItems } from '@/core/trail';
 import { useListSelection } from '@/hooks/use-list-selection';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { goToMap } from '@/ui/navigation';
 import { space } from '@/ui/theme';
 import { MapHeader } from '@/widgets/map-header';
 
@@ -27,11 +27,7 @@ function NoItems(): ReactNode {
       title="Nothing in this Trail yet"
       message="Open a video, a place or a playlist, and choose Save to Trail."
     >
-      <Button
-        label="Explore the Map"
-        kind="primary"
-        onPress={() => router.dismissTo(routes.map())}
-      />
+      <Button label="Explore the Map" kind="primary" onPress={goToMap} />
     </EmptyState>
   );
 }
@@ -64,7 +60,7 @@ export function ItemList({ trail, onPlay, onShare }: ItemListProps): ReactNode {
         ListHeaderComponent={
           <MapHeader
             title={trail.name}
-            summary={summarise(items)}
+            summary={countByKind(items)}
             credited={items.some(({ kind }) => kind !== 'place')}
             map={{ stops, onStopPress: ({ number }) => select(number - 1) }}
           >

@@ -12,7 +12,7 @@ import type { TrailItem } from '@/core/trail';
 import { EntryCard } from '@/ui/entry-card';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
-import { openEntry } from '@/ui/open-entry';
+import { openEntry } from '@/ui/navigation';
 import { Text } from '@/ui/text';
 import { size, space, themedStyles } from '@/ui/theme';
 

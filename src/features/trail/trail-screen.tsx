@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -6,11 +5,8 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import { useState, type ReactNode } from 'react';
 
 import { routes } from '@/core/routes';
-import { toItemDraft, toTrailDraft, type TrailWithItems } from '@/core/trail';
-import { resolveEntries } from '@/data/library/resolve-entries';
-import { useServices } from '@/hooks/services';
-import { useIsForeground } from '@/hooks/use-is-foreground';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { toTrailDraft, type TrailWithItems } from '@/core/trail';
+import { useRefresh } from '@/hooks/use-refresh';
 import { useTrail } from '@/hooks/use-trails';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -27,19 +23,6 @@ import { ItemList } from './item-list';
 
 const showTrails = (): void => router.dismissTo(routes.trails);
 
-/** Brings an open Trail's stale titles and live badges up to date. The list follows the database. */
-function useRefreshWhileOpen({ id, items }: TrailWithItems): void {
-  const services = useServices();
-  const isOnline = useIsOnline();
-  const isForeground = useIsForeground();
-  useQuery({
-    queryKey: ['trail refresh', id, items.length],
-    queryFn: () => resolveEntries(services, items.map(toItemDraft), 'refresh').then(() => null),
-    enabled: isOnline && isForeground,
-    notifyOnChangeProps: [],
-  });
-}
-
 function OpenTrail({ trail }: { trail: TrailWithItems }): ReactNode {
   const tour = useTour();
   const exportTrail = useExportTrail();
@@ -52,7 +35,7 @@ function OpenTrail({ trail }: { trail: TrailWithItems }): ReactNode {
       onPress: () => exportTrail(toTrailDraft(trail), format),
     })),
   });
-  useRefreshWhileOpen(trail);
+  useRefresh(trail.id, trail.items);
 
   if (tour.isPlaying) return <Tour title={trail.name} entries={trail.items} onClose={tour.stop} />;
   return (

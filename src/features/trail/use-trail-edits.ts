@@ -3,7 +3,7 @@ import { reorderItems } from 'react-native-reorderable-list';
 
 import type { TrailItem } from '@/core/trail';
 import { useServices } from '@/hooks/services';
-import { showToast, showWriteFailure } from '@/ui/toast';
+import { offerUndo, showWriteFailure } from '@/ui/toast';
 
 export interface TrailEdits {
   items: TrailItem[];
@@ -32,8 +32,7 @@ export function useTrailEdits(stored: TrailItem[]): TrailEdits {
     async (item: TrailItem) => {
       try {
         const removed = await trailItems.remove(item.id);
-        const undo = (): void => void trailItems.restore(removed).catch(showWriteFailure);
-        showToast('Removed from this Trail', { label: 'Undo', onPress: undo });
+        offerUndo('Removed from this Trail', () => trailItems.restore(removed));
         return true;
       } catch (error) {
         showWriteFailure(error);

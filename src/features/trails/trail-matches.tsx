@@ -15,7 +15,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { EntryCard } from '@/ui/entry-card';
 import { IconButton } from '@/ui/icon-button';
 import { ListFooter } from '@/ui/list-footer';
-import { openEntry } from '@/ui/open-entry';
+import { openEntry } from '@/ui/navigation';
 import { Pending } from '@/ui/pending';
 import { Text } from '@/ui/text';
 import { Thumbnail } from '@/ui/thumbnail';

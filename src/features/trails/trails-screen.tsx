@@ -14,6 +14,7 @@ import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { EmptyState } from '@/ui/empty-state';
 import { ListFooter } from '@/ui/list-footer';
+import { goToMap } from '@/ui/navigation';
 import { Pending } from '@/ui/pending';
 import { PromptDialog } from '@/ui/prompt';
 import { Screen } from '@/ui/screen';
@@ -33,11 +34,7 @@ const MAX_SEARCH_LENGTH = 100;
 function NoTrails(): ReactNode {
   return (
     <EmptyState icon={Route} title="No Trails yet — save a video to start one.">
-      <Button
-        label="Explore the Map"
-        kind="primary"
-        onPress={() => router.navigate(routes.map())}
-      />
+      <Button label="Explore the Map" kind="primary" onPress={goToMap} />
     </EmptyState>
   );
 }

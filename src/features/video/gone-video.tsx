@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { routes } from '@/core/routes';
 import { useServices } from '@/hooks/services';
 import { Button } from '@/ui/button';
+import { goToMap } from '@/ui/navigation';
 import { Text } from '@/ui/text';
 import { size, space } from '@/ui/theme';
-import { showToast, showWriteFailure } from '@/ui/toast';
+import { offerUndo, showWriteFailure } from '@/ui/toast';
 
 /** What can be done about a video that the API has confirmed is gone. */
 export function GoneVideo({ videoId, isSaved }: { videoId: string; isSaved: boolean }): ReactNode {
@@ -15,8 +14,7 @@ export function GoneVideo({ videoId, isSaved }: { videoId: string; isSaved: bool
 
   async function remove(): Promise<void> {
     const removed = await trailItems.removeVideo(videoId);
-    const undo = (): void => void trailItems.restore(removed).catch(showWriteFailure);
-    showToast('Removed from your Trails', { label: 'Undo', onPress: undo });
+    offerUndo('Removed from your Trails', () => trailItems.restore(removed));
   }
 
   return (
@@ -29,7 +27,7 @@ export function GoneVideo({ videoId, isSaved }: { videoId: string; isSaved: bool
       {isSaved ? (
         <Button label="Remove from Trails" onPress={() => remove().catch(showWriteFailure)} />
       ) : (
-        <Button label="Go to the Map" onPress={() => router.dismissTo(routes.map())} />
+        <Button label="Go to the Map" onPress={goToMap} />
       )}
     </View>
   );

@@ -1,14 +1,13 @@
-import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 
 import { formatCoordinates } from '@/core/format';
 import { isLocated } from '@/core/geo';
-import { routes } from '@/core/routes';
 import type { VideoSummary } from '@/core/video';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
+import { goToMap } from '@/ui/navigation';
 
 import { Section, Subject } from './section';
 
@@ -28,7 +27,7 @@ export function PlaceSection({ video }: { video: VideoSummary }): ReactNode {
     );
   }
   const { lat, lng } = video;
-  const show = (): void => router.dismissTo(routes.map({ kind: 'video', videoId, lat, lng }));
+  const show = (): void => goToMap({ kind: 'video', videoId, lat, lng });
   return (
     <Section>
       <Subject

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -59,8 +59,8 @@ export function VideoActions(props: VideoActionsProps): ReactNode {
       {hasMoments && <Tile label="Save this moment" icon={Timer} onPress={onSaveMoment} />}
       <Tile
         label="Share video"
-        icon={Share2}
-        onPress={() => share({ kind: 'video', videoId, startSec }, video?.title)}
+        icon={Share}
+        onPress={() => share({ kind: 'video', videoId, startSec })}
       />
     </View>
   );

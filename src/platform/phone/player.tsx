@@ -43,7 +43,6 @@ export function PhonePlayer({ ref, onEvent, ...playback }: PlayerProps): ReactEl
   const pause = (): void => webView.current?.injectJavaScript(playerCommands.pause);
   const receive = useEmbedEvents(url, { onEvent, pause });
   useImperativeHandle(ref, () => ({
-    pause,
     seekTo: (seconds) => webView.current?.injectJavaScript(playerCommands.seekTo(seconds)),
   }));
 

@@ -28,7 +28,6 @@ export function createWebPlayer(): Player {
     const pause = (): void => player.current?.pauseVideo();
     const receive = useEmbedEvents(url, { onEvent, pause });
     useImperativeHandle(ref, () => ({
-      pause,
       seekTo(seconds) {
         player.current?.seekTo(seconds, true);
         player.current?.playVideo();

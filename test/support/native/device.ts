@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events';
 
 import type { LatLng } from '@/core/geo';
 import type { LocationPermission } from '@/ports/device';
-import type { OutgoingFile } from '@/ports/sharing';
+import type { TextFile } from '@/core/files/text-file';
 
 const newDevice = () => ({
   online: true,
@@ -19,7 +19,7 @@ const newDevice = () => ({
   fileToPick: null as { name: string; content: string | Uint8Array } | null,
   openedUrls: [] as string[],
   sharedTexts: [] as string[],
-  sharedFiles: [] as OutgoingFile[],
+  sharedFiles: [] as TextFile[],
 });
 
 export type Device = ReturnType<typeof newDevice>;
