@@ -3,11 +3,10 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from '../support/journey';
+import { button } from '../support/library';
 
 test.use({ standIn: { videos: [{ id: 'tram28ride_', title: 'Riding tram 28' }] } });
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const made = (name: string, text: string) => ({ name, mimeType: '', buffer: Buffer.from(text) });
 

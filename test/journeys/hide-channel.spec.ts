@@ -1,5 +1,5 @@
 import { expect, test } from '../support/journey';
-import { button } from '../support/video-detail';
+import { button } from '../support/library';
 
 const FLOOD = { channelId: 'UCflatsForSale0000000001', channelTitle: 'Flats for Sale' };
 

@@ -7,6 +7,7 @@ import { withoutNotes } from '@/core/links/shared-text';
 import { appLink, linkPath } from '@/core/links/write-link';
 
 import { expect, test, type App } from '../support/journey';
+import { button, copiedLink, CLIPBOARD } from '../support/library';
 import { WEB_URL } from '../support/settings';
 
 const NAME = 'Salt & Pepper 50% + No. #1';
@@ -20,7 +21,6 @@ const TRAIL = {
     { kind: 'playlist', playlistId: 'PLlisbon' },
   ],
 };
-const CLIPBOARD = ['clipboard-read', 'clipboard-write'];
 
 test.use({
   permissions: CLIPBOARD,
@@ -33,32 +33,20 @@ test.use({
   },
 });
 
-const button = ({ page }: App, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const heading = ({ page }: App, name: string) => page.getByRole('heading', { name, exact: true });
 const openInApp = ({ page }: App) => page.getByRole('link', { name: 'Open in app' });
 
-/** Presses a button that shares, and gives the web link in what it copied. */
-async function copiedLink(app: App, name: string) {
-  const read = () => app.page.evaluate(() => navigator.clipboard.readText());
-  await app.page.evaluate(() => navigator.clipboard.writeText(''));
-  await button(app, name).click();
-  await expect(app.page.getByText('Link copied').first()).toBeVisible();
-  await expect.poll(read).toContain('app://');
-  return /https:\S+/.exec(await read())![0];
-}
-
 async function shareTrail(app: App, { withNotes }: { withNotes: boolean }) {
-  await button(app, 'Share').click();
+  await button(app.page, 'Share').click();
   if (withNotes) await app.page.getByRole('checkbox', { name: 'Include my notes' }).check();
-  return copiedLink(app, 'Share link');
+  return copiedLink(app.page, 'Share link');
 }
 
 test('a video link lands after the agreement, offers the app, and has the Map behind it', async ({
   app,
 }) => {
   await app.open('/video/abc123?t=90');
-  await expect(button(app, 'Agree and continue')).toBeVisible();
+  await expect(button(app.page, 'Agree and continue')).toBeVisible();
   expect(app.requests).toEqual([]);
   await app.agree();
   await expect(heading(app, 'Video abc123')).toBeVisible();
@@ -68,12 +56,12 @@ test('a video link lands after the agreement, offers the app, and has the Map be
   await app.page.evaluate(() => {
     navigator.clipboard.writeText = () => Promise.reject(new Error('Not allowed'));
   });
-  await button(app, 'Share video').click();
+  await button(app.page, 'Share video').click();
   await expect(app.page.getByLabel('Text to share')).toHaveValue(/app:\/\/video\/abc123/);
-  await button(app, 'Close').click();
+  await button(app.page, 'Close').click();
 
-  await button(app, 'Back').click();
-  await expect(button(app, 'Search places')).toBeVisible();
+  await button(app.page, 'Back').click();
+  await expect(button(app.page, 'Search places')).toBeVisible();
   await expect(openInApp(app)).toBeHidden();
 });
 
@@ -84,14 +72,14 @@ test('a place keeps its name, and its filters leave the recipient’s own alone'
   await app.start(linkPath(PLACE));
   await expect(heading(app, NAME)).toBeVisible();
   await expect(openInApp(app)).toHaveAttribute('href', appLink(PLACE));
-  await button(app, 'Stay in the browser').click();
+  await button(app.page, 'Stay in the browser').click();
   await expect(openInApp(app)).toBeHidden();
-  expect(await copiedLink(app, 'Share place')).toBe(WEB_URL + linkPath(PLACE));
+  expect(await copiedLink(app.page, 'Share place')).toBe(WEB_URL + linkPath(PLACE));
 
-  await button(app, 'Filters').click();
+  await button(app.page, 'Filters').click();
   await app.page.getByLabel('Keyword').fill('mine');
-  await button(app, 'Apply').click();
-  await expect(button(app, 'Filters, 1 active')).toBeVisible();
+  await button(app.page, 'Apply').click();
+  await expect(button(app.page, 'Filters, 1 active')).toBeVisible();
 
   const filters = { ...DEFAULT_FILTERS, radiusKm: 2, keyword: 'tram & tiles' };
   const place = { ...PLACE.place, name: 'Not decoded twice: %41 %2B' };
@@ -101,7 +89,7 @@ test('a place keeps its name, and its filters leave the recipient’s own alone'
   await expect
     .poll(() => youtube.requestsTo('search').at(-1)?.params)
     .toMatchObject({ q: 'tram & tiles', locationRadius: '2km' });
-  await button(app, 'Filters, 1 active').click();
+  await button(app.page, 'Filters, 1 active').click();
   await expect(app.page.getByLabel('Keyword')).toHaveValue('mine');
 });
 
@@ -119,7 +107,7 @@ test('a bad link says so and leads to the Map', async ({ app, youtube }) => {
     await test.step(link, async () => {
       await app.relaunch(link);
       await expect(app.page.getByRole('alert')).toHaveText(message ?? 'Link not recognised');
-      await expect(button(app, 'Search places')).toBeVisible();
+      await expect(button(app.page, 'Search places')).toBeVisible();
       await expect(app.page).toHaveURL('/');
     });
   }
@@ -131,7 +119,7 @@ test('a Trail is shared, opened in a fresh profile, played, saved and found iden
   newProfile,
 }) => {
   await app.start(linkPath({ kind: 'trail', trail: TRAIL }));
-  await button(app, 'Save a copy').click();
+  await button(app.page, 'Save a copy').click();
   const plain = await shareTrail(app, { withNotes: false });
   expect(parseInput(plain, WEB_URL).destination.trail).toEqual(withoutNotes(TRAIL));
   const link = await shareTrail(app, { withNotes: true });
@@ -144,31 +132,34 @@ test('a Trail is shared, opened in a fresh profile, played, saved and found iden
   await friend.start(link);
   await expect(heading(friend, TRAIL.name)).toBeVisible();
   await expect(friend.page.getByText('Take tram 28 before nine.')).toBeVisible();
-  await button(friend, /^Salt & Pepper/).click();
+  await button(friend.page, /^Salt & Pepper/).click();
   await expect(heading(friend, NAME)).toBeVisible();
-  await button(friend, 'Close').click();
-  await button(friend, /^Video belem/).click();
+  await button(friend.page, 'Close').click();
+  await button(friend.page, /^Video belem/).click();
   await expect.poll(friend.player.state).toMatchObject({ videoId: 'belem', playing: true });
   await expect(friend.page).toHaveURL('/video/belem');
-  await button(friend, 'Back').click();
+  await button(friend.page, 'Back').click();
   await expect(friend.page).toHaveURL(`/trail${hash}`);
 
-  await button(friend, 'Play Trail').click();
+  await button(friend.page, 'Play Trail').click();
   await expect.poll(friend.player.state).toMatchObject({ videoId: 'abc123', seconds: 90 });
   await friend.player.end();
   await expect.poll(friend.player.state).toMatchObject({ videoId: 'belem', playing: true });
   await friend.page.reload();
   await expect.poll(friend.player.state).toMatchObject({ videoId: 'abc123' });
-  await button(friend, 'Back').click();
+  await button(friend.page, 'Back').click();
 
-  await button(friend, 'Save a copy').evaluate((save: HTMLElement) => [save.click(), save.click()]);
+  await button(friend.page, 'Save a copy').evaluate((save: HTMLElement) => [
+    save.click(),
+    save.click(),
+  ]);
   const copy = await shareTrail(friend, { withNotes: true });
   expect(parseInput(copy, WEB_URL).destination.trail).toEqual(TRAIL);
 
   await friend.relaunch(link);
   await expect(heading(friend, TRAIL.name)).toBeVisible();
   await friend.relaunch('/trails');
-  await expect(button(friend, `${TRAIL.name} (4)`)).toHaveCount(1);
+  await expect(button(friend.page, `${TRAIL.name} (4)`)).toHaveCount(1);
   expect(sent.join()).not.toContain(hash.slice(3, 30));
 });
 
@@ -181,12 +172,12 @@ test('a Trail of 220 videos comes with a warning, and arrives in order by link a
   }));
   await app.start(linkPath({ kind: 'trail', trail: { name: 'Everything', items } }));
   await expect(app.page.getByText('220 videos')).toBeVisible();
-  await button(app, 'Save a copy').click();
+  await button(app.page, 'Save a copy').click();
 
-  await button(app, 'Share').click();
+  await button(app.page, 'Share').click();
   await expect(app.page.getByText(/some messaging apps cut at 2,000/)).toBeVisible();
   const download = app.page.waitForEvent('download');
-  await button(app, 'Share as a file').click();
+  await button(app.page, 'Share as a file').click();
   expect(JSON.parse(readFileSync(await (await download).path(), 'utf8')).items).toEqual(items);
 
   const link = await shareTrail(app, { withNotes: false });

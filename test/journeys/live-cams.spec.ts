@@ -1,12 +1,6 @@
 import { expect, test } from '../support/journey';
-import {
-  addNote,
-  buildTrail,
-  button,
-  expectPlaying,
-  shownText,
-  toast,
-} from '../support/video-detail';
+import { button, toast, startWithTrail } from '../support/library';
+import { addNote, expectPlaying, shownText } from '../support/video-detail';
 
 const CAM = {
   broadcast: 'live',
@@ -27,7 +21,7 @@ test.use({
 
 test('following three live cams, one of which restarts', async ({ app, page, youtube }) => {
   const cards = button(page, /^(Nazaré|Guincho|Cascais)/);
-  await buildTrail(app, 'Surf', ['nazare', 'guincho', 'cascais']);
+  await startWithTrail(app, 'Surf', ['nazare', 'guincho', 'cascais']);
   await addNote(page, 'Guincho beach', 'Check the wind');
 
   const restarted = youtube.restartStream('guincho');

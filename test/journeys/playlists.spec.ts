@@ -1,5 +1,12 @@
 import { expect, test } from '../support/journey';
-import { button, expectItems, saveToNewTrail, submitPrompt } from '../support/library';
+import {
+  button,
+  CLIPBOARD,
+  copiedLink,
+  expectItems,
+  saveToNewTrail,
+  submitPrompt,
+} from '../support/library';
 
 const [SHORT, LONG] = ['PLshort000001', 'PLlong0000001'];
 const videos = Array.from({ length: 60 }, (_, index) => ({
@@ -12,6 +19,7 @@ const videos = Array.from({ length: 60 }, (_, index) => ({
 const ids = videos.map(({ id }) => id);
 
 test.use({
+  permissions: CLIPBOARD,
   standIn: {
     videos,
     playlists: [
@@ -38,10 +46,11 @@ test('a playlist is added, marks its private rows, and keeps its title in step',
   await expect(button(page, /^Video unavailable/)).toHaveCount(2);
   await expect(page.getByRole('region', { name: 'Map, 2 videos' })).toBeVisible();
   await saveToNewTrail(page, 'Walks');
+  const link = await copiedLink(page, 'Share playlist');
 
   youtube.renamePlaylist(SHORT, 'Three walks');
   await page.clock.setSystemTime(Date.now() + 25 * 3_600_000);
-  await app.relaunch(`/playlist/${SHORT}`);
+  await app.relaunch(link);
   await expect(page.getByRole('heading', { name: 'Three walks' })).toBeVisible();
   await expect(button(page, /^Walk 0/)).toBeVisible();
 

@@ -1,7 +1,8 @@
 import { linkPath } from '@/core/links/write-link';
 
 import { expect, test } from '../support/journey';
-import { addNote, buildTrail, button, expectPlaying, shownText } from '../support/video-detail';
+import { button, startWithTrail } from '../support/library';
+import { addNote, expectPlaying, shownText } from '../support/video-detail';
 
 const PLAYLIST_ID = 'PLlisbonOnFoot0001';
 const REMOVED = Array.from({ length: 49 }, (_, index) => `removed-${index}`);
@@ -31,7 +32,7 @@ test.use({
 });
 
 test('Play Trail plays its videos in order, skips with a word, and ends', async ({ app, page }) => {
-  await buildTrail(app, 'Portugal', ['alfama', 'fado', 'porto']);
+  await startWithTrail(app, 'Portugal', ['alfama', 'fado', 'porto']);
   await addNote(page, 'Alfama at sunrise', 'Go before nine');
   await button(page, 'Play Trail').click();
 

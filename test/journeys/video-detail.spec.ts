@@ -1,13 +1,8 @@
 import type { Locator } from '@playwright/test';
 
 import { expect, test, type App } from '../support/journey';
-import {
-  addressOpenedBy,
-  button,
-  expectPlaying,
-  saveVideoTo,
-  toast,
-} from '../support/video-detail';
+import { button, toast, saveToNewTrail } from '../support/library';
+import { addressOpenedBy, expectPlaying } from '../support/video-detail';
 
 const WALK = {
   id: 'walk',
@@ -165,7 +160,7 @@ test('player errors offer YouTube or a retry, and only the API offers removal', 
     button(page, 'Remove from Trails'),
   ];
   await app.start('/video/walk?t=30');
-  await saveVideoTo(page, 'Lisbon', { isNew: true });
+  await saveToNewTrail(page, 'Lisbon');
 
   await app.player.fail(5);
   await retry.click();
