@@ -5,7 +5,14 @@ import 'react-native-gesture-handler/jestSetup';
 import { Asset } from 'expo-asset';
 import { Paths } from 'expo-file-system';
 import { pathToFileURL } from 'node:url';
-import { AppState, Linking, NativeModules, Share, type AppStateStatus } from 'react-native';
+import {
+  AppState,
+  Linking,
+  NativeModules,
+  Platform,
+  Share,
+  type AppStateStatus,
+} from 'react-native';
 
 import { TEST_SETTINGS } from '../settings';
 import { device, listen, resetDevice } from './device';
@@ -27,6 +34,13 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 for (const [name, answers] of Object.entries(EXPO_MODULES)) {
   jest.doMock(name, () => ({ __esModule: true, ...jest.requireActual(name), ...answers }));
 }
+
+// React reads the clock for each component and takes a stack for each element. The preset's clock
+// records every call, and Jest's stacks are ten times as deep as Node's.
+performance.now = () => Date.now();
+Error.stackTraceLimit = 10;
+// React Native's own switch. Otherwise a toast goes on sliding between a test's steps.
+Object.assign(Platform.constants, { isDisableAnimations: true });
 
 installOpSqlite();
 // The library's own mock leaves these out.
