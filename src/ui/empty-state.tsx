@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { Announcement } from './announcement';
 import { Icon } from './icon';
 import { Text } from './text';
 import { radius, space, themedStyles, useColors } from './theme';
@@ -11,12 +12,14 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message?: string;
+  /** For one inside a live region, which iOS lacks. */
+  spoken?: boolean;
   /** What to do next. */
   children?: ReactNode;
 }
 
 /** For a list with nothing in it, and for one that failed to load. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message, spoken, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -44,6 +47,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           {message}
         </Text>
       )}
+      {spoken && Platform.OS === 'ios' && <Announcement words={title} onAppearing />}
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );

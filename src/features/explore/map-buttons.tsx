@@ -2,6 +2,7 @@ import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { LatLng } from '@/core/geo';
 import { fitPoints } from '@/core/map/fit';
@@ -55,12 +56,13 @@ function TrailsSwitch({ camera, layout }: Omit<MapButtonsProps, 'onLocated'>): R
 /** They ride just above the sheet, until it rises past half way and covers them. */
 export function MapButtons({ camera, layout, onLocated }: MapButtonsProps): ReactNode {
   const { mapHeight, sheetTop } = layout;
+  const marginRight = useSafeAreaInsets().right;
   const highest = layout.halfInsets.bottom;
   const riding = useAnimatedStyle(() => ({
     transform: [{ translateY: -Math.min(mapHeight - sheetTop.get(), highest) }],
   }));
   return (
-    <Animated.View style={[styles.buttons, riding]}>
+    <Animated.View style={[styles.buttons, { marginRight }, riding]}>
       <TrailsSwitch camera={camera} layout={layout} />
       <LocateButton onLocated={onLocated} />
     </Animated.View>

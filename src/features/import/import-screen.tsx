@@ -38,6 +38,7 @@ export function ImportScreen(): ReactNode {
       {stage.name === 'refused' && (
         <ScrollView role="alert" aria-live="assertive">
           <EmptyState
+            spoken
             icon={FileX}
             title={`Couldn't import ${stage.fileName ?? 'that'}`}
             message={stage.message}

@@ -46,6 +46,7 @@ function WhyNone({ query }: Props): ReactNode {
   if (query.isError) {
     return (
       <EmptyState
+        spoken
         icon={TriangleAlert}
         title="Place search unavailable"
         message="The list of places couldn't be opened. You can still paste coordinates or a link."
@@ -64,6 +65,7 @@ function WhyNone({ query }: Props): ReactNode {
   }
   return (
     <EmptyState
+      spoken
       icon={SearchX}
       title="No places found"
       message="Check the spelling, or try the nearest town. For a street or a shop, paste its map link."
