@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { createDatabase } from '@/data/database';
+import { createDatabase, DamagedDatabaseError } from '@/data/database';
 import { createPhoneDatabases, openBundledFile } from '@/platform/phone/databases';
 
 import { closeDatabases } from '../support/native/op-sqlite';
@@ -53,7 +53,7 @@ test('a damaged cache can be deleted and started anew', async () => {
   const tables = async () =>
     createDatabase(await databases.openCache()).query('SELECT * FROM sqlite_schema');
 
-  await expect(tables()).rejects.toMatchObject({ code: 'SQLITE_NOTADB' });
+  await expect(tables()).rejects.toBeInstanceOf(DamagedDatabaseError);
   await databases.deleteCache();
   expect(await tables()).toEqual([]);
 });

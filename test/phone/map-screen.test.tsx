@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, Text } from 'react-native';
 
 import { launchPhone } from '../support/phone';
+import { APP_ID } from '../support/settings';
 import { kmFrom, LISBON } from '../support/towns';
 
 const videos = [
@@ -22,6 +23,7 @@ test('a pan draws category pins, a tap opens a place, and the ad is told nothing
   await phone.map.panTo({ ...LISBON, zoom: 12 });
   await screen.findByText('2 videos in this area');
   expect(drawn()).toEqual(['pin-food', 'pin-travel']);
+  expect(Object.values(phone.youtube.requestsTo('search')[0]!.headers)).toContain(APP_ID);
 
   await phone.map.tap(LISBON);
   await screen.findByText(/^2 videos within 10 km/);
