@@ -9,6 +9,8 @@ export interface Database {
   read: <T>(work: (query: Query) => Promise<T>) => Promise<T>;
   /** One transaction. Inside, use only the `query` handed to `work`: the queue is held. */
   write: <T>(work: (query: Query) => Promise<T>) => Promise<T>;
+  /** Resolves once all that is in the queue now has ended. */
+  whenFree: () => Promise<unknown>;
   /** Fires after each committed write, in this tab or another. */
   onChange: (listener: () => void) => Unsubscribe;
 }
@@ -63,6 +65,7 @@ export function createDatabase(file: SqlFile): Database {
       changed.emit();
       return result;
     },
+    whenFree: () => tail,
     onChange: changed.subscribe,
   };
 }

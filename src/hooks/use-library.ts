@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { CancelledError, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryKey, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -9,16 +9,21 @@ import { useServices } from './services';
 const LIBRARY = 'library';
 
 /** Reads the user's database, and reads again after every write, from this tab or another. */
-export function useLibrary<T>(
+export function useLibrary<T, Selected = T>(
   key: QueryKey,
   read: (services: Services) => Promise<T>,
-  options?: Pick<UseQueryOptions<T>, 'enabled' | 'placeholderData'>,
-): UseQueryResult<T> {
+  options?: Pick<UseQueryOptions<T, Error, Selected>, 'enabled' | 'placeholderData' | 'select'>,
+): UseQueryResult<Selected> {
   const services = useServices();
   return useQuery({
     ...options,
     queryKey: [LIBRARY, ...key],
-    queryFn: () => read(services),
+    async queryFn({ signal }) {
+      // A keystroke or a write can overtake a read that is waiting its turn. Then it needn't run.
+      await services.db.whenFree();
+      if (signal.aborted) throw new CancelledError();
+      return read(services);
+    },
     staleTime: Infinity,
   });
 }

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 
 import { createClusterIndex } from '@/core/map/clusters';
 import { GROUP_RADIUS, markShapes, type Marks, type Stop } from '@/core/map/marks';
@@ -17,6 +18,12 @@ export interface MapContent<S extends Stop> extends Omit<Marks<S>, 'pins' | 'sto
 
 const NONE: readonly never[] = [];
 
+/** Gives its last answer again while that is equal, so a map isn't sent what it already has. */
+function createMarkShaper(): typeof markShapes {
+  let previous: Scene['marks'] | undefined;
+  return (marks) => (previous = replaceEqualDeep(previous, markShapes(marks)));
+}
+
 /** The `scene` for a map to draw, and the `marks` that `hitTest` and `placeCards` take. */
 export function useMapScene<S extends Stop = Stop>(
   view: MapView | null,
@@ -32,6 +39,7 @@ export function useMapScene<S extends Stop = Stop>(
     () => areaShape(marker?.radiusKm ? { ...marker, radiusKm: marker.radiusKm } : null),
     [marker],
   );
+  const [shapesOf] = useState(createMarkShaper);
 
   return useMemo(() => {
     const marks: Marks<S> = {
@@ -42,6 +50,6 @@ export function useMapScene<S extends Stop = Stop>(
       marker,
     };
     const summary = view ? summarise(marks, view) : 'Map';
-    return { marks, scene: { area, trails: lines, marks: markShapes(marks), summary } };
-  }, [view, pinsAround, stopsAround, selectedPin, currentStop, marker, area, lines]);
+    return { marks, scene: { area, trails: lines, marks: shapesOf(marks), summary } };
+  }, [view, pinsAround, stopsAround, selectedPin, currentStop, marker, area, lines, shapesOf]);
 }

@@ -63,7 +63,9 @@ export function ResultList(props: ListProps): ReactNode {
       )}
       ListHeaderComponent={<ListIntro {...props} />}
       ListFooterComponent={<ListEnding {...props} />}
-      windowSize={9}
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
+      windowSize={3}
     />
   );
 }

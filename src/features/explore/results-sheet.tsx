@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { targetOf } from '@/core/search/subject';
 import type { Explorer } from '@/data/search/explorer';
@@ -23,7 +23,10 @@ interface ResultsSheetProps {
 /** Lists the area in view. With a place open it is the Place Sheet. */
 export function ResultsSheet({ explorer, layout, actions }: ResultsSheetProps): ReactNode {
   const { filters } = useSettings();
-  const results = useExplored(explorer, 'results');
+  const latest = useExplored(explorer, 'results');
+  // After a pan the eye is on the map, so the pins don't wait for the cards.
+  const deferred = useDeferredValue(latest);
+  const results = latest.subject?.kind === 'area' ? deferred : latest;
   const opened = results.subject?.kind === 'place' ? results.subject : null;
   const state: SheetState = {
     results,

@@ -34,6 +34,7 @@ export function openMap(
       scrollZoom: !embedded,
       fadeDuration: 120,
       attributionControl: false,
+      trackResize: false,
     });
     map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
     map.touchZoomRotate.disableRotation();
@@ -43,6 +44,14 @@ export function openMap(
     if (error instanceof GPUInitializationError) return null;
     throw error;
   }
+}
+
+/** MapLibre's own tracking would shrink a covered map to a default size, and draw it both ways. */
+export function fitContainer(map: MapLibre): void {
+  const { clientWidth, clientHeight } = map.getContainer();
+  const { width, height } = map.getCanvas().style;
+  const fits = width === `${clientWidth}px` && height === `${clientHeight}px`;
+  if (!fits && clientWidth > 0 && clientHeight > 0) map.resize().redraw();
 }
 
 export function reportGestures(map: MapLibre, reports: MapReports): void {

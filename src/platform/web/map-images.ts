@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import type { Map as MapLibre } from 'maplibre-gl';
 
+import { MARK_PIXEL_RATIO } from '@/core/map/mark-image';
 import { MARK_IMAGES } from '@/platform/mark-images';
 
 /** Fetches every mark now, so that one first needed offline is already here. */
@@ -15,6 +16,13 @@ export function supplyMarkImages(map: MapLibre): void {
     const image = images.get(name);
     if (!image) return;
     await image.decode();
-    if (!map.hasImage(name)) map.addImage(name, image);
+    // Each change of marks copies their images into every tile, so they get no spare pixels.
+    const scale = Math.min(1, window.devicePixelRatio / MARK_PIXEL_RATIO);
+    const sized = await createImageBitmap(image, {
+      resizeWidth: Math.round(image.width * scale),
+      resizeHeight: Math.round(image.height * scale),
+      resizeQuality: 'high',
+    });
+    if (!map.hasImage(name)) map.addImage(name, sized, { pixelRatio: sized.width / image.width });
   });
 }

@@ -20,7 +20,7 @@ import { FLIGHT_MS, type MapComponent, type MapProps, type MapStyles } from '@/p
 import { MAP_COLORS } from '@/ui/map-colors';
 
 import { CardMarker } from './map-card';
-import { openMap, reportGestures } from './map-engine';
+import { fitContainer, openMap, reportGestures } from './map-engine';
 import { supplyMarkImages } from './map-images';
 import { createPainter, type MapPainter } from './map-painter';
 
@@ -72,8 +72,9 @@ function WebMap({ ref, styles, ...props }: MapProps & { styles: MapStyles }): Re
     ref,
     () => ({
       moveTo({ lat, lng, zoom }, duration = FLIGHT_MS) {
-        // Uncovered a moment ago, the map still has its hidden size and would aim off centre.
-        const map = engine.current?.map.stop().resize();
+        const map = engine.current?.map.stop();
+        // Uncovered a moment ago, the map may have an old size and would aim off centre.
+        if (map) fitContainer(map);
         reports.steer('app');
         if (!map) reports.view({ lat, lng, zoom });
         else if (duration === 0) map.jumpTo({ center: { lat, lng }, zoom });
@@ -87,9 +88,13 @@ function WebMap({ ref, styles, ...props }: MapProps & { styles: MapStyles }): Re
   useLayoutEffect(() => {
     const map = container.current && open(container.current);
     setOpened(map);
+    if (!map) return;
+    const resizes = new ResizeObserver(() => fitContainer(map));
+    resizes.observe(map.getContainer());
     return () => {
+      resizes.disconnect();
       engine.current = null;
-      map?.remove();
+      map.remove();
     };
   }, []);
 
