@@ -15,10 +15,10 @@
       body,
       #root {
         height: 100%;
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
         -webkit-tap-highlight-color: transparent;
       }
       #root {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useId, useRef, type ReactNode } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from './text';
@@ -10,17 +10,22 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string | null;
 }
 
-/** Android opens no keyboard for a field that is focused before its dialog's window is. */
-const WINDOW_FOCUS_MS = 200;
+const FOCUS_DELAY_MS = Platform.select({
+  // It opens no keyboard for a field that is focused before its dialog's window is.
+  android: 200,
+  // A dialog must first note what had the focus, to hand it back when it closes.
+  web: 0,
+});
 
 export function TextField({ label, error, autoFocus, ...props }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const inputColors = useInputColors();
+  const errorId = useId();
   const input = useRef<TextInput>(null);
-  const focusesLate = autoFocus && Platform.OS === 'android';
+  const focusesLate = autoFocus && FOCUS_DELAY_MS !== undefined;
   useEffect(() => {
     if (!focusesLate) return;
-    const timer = setTimeout(() => input.current?.focus(), WINDOW_FOCUS_MS);
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [focusesLate]);
 
@@ -32,13 +37,15 @@ export function TextField({ label, error, autoFocus, ...props }: TextFieldProps)
       <TextInput
         ref={input}
         aria-label={label}
+        aria-invalid={!!error}
+        aria-describedby={error ? errorId : undefined}
         autoFocus={autoFocus && !focusesLate}
         {...inputColors}
         {...props}
         style={[styles.input, props.multiline && styles.multiline, !!error && styles.invalid]}
       />
       {!!error && (
-        <Text role="alert" variant="caption" color="danger">
+        <Text id={errorId} role="alert" variant="caption" color="danger">
           {error}
         </Text>
       )}

@@ -27,10 +27,16 @@ export function MapScreen(): ReactNode {
   useFocusParam(camera.hasView && layout.isLaidOut, actions.show);
   useCentreAtLaunch(camera.hasView && layout.mapHeight > 0, camera, actions);
 
+  // A browser's Tab key reaches the controls that a full sheet covers.
+  const uncoversInBrowser: object = {
+    onKeyUp: ({ key }: KeyboardEvent) =>
+      key === 'Tab' && layout.stop === 'full' && layout.setStop('half'),
+  };
+
   return (
     <View style={styles.fills}>
       <View style={styles.stage}>
-        <View onLayout={layout.measureMap} style={styles.fills}>
+        <View {...uncoversInBrowser} onLayout={layout.measureMap} style={styles.fills}>
           <VideoMap
             explorer={explorer}
             camera={camera}

@@ -8,7 +8,7 @@ import { ToastHost } from '@/ui/toast';
 import { CopyByHandProvider } from '@/widgets/copy-by-hand';
 import { OpenInAppBar } from '@/widgets/open-in-app-bar';
 
-import { withBoundary } from './screen-boundary';
+import { screenLayout } from './screen-layout';
 import { Startup } from './startup';
 import { useUpkeep } from './use-upkeep';
 import { WelcomeScreen } from './welcome-screen';
@@ -18,7 +18,7 @@ const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function Screens(): ReactNode {
   useUpkeep();
-  return <Stack screenOptions={STACK_OPTIONS} screenLayout={withBoundary} />;
+  return <Stack screenOptions={STACK_OPTIONS} screenLayout={screenLayout} />;
 }
 
 /** No screen is mounted before the agreement, so nothing can be sent. A link waits in the router. */

@@ -1,4 +1,4 @@
-import { Component, type ReactElement, type ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 
 import { Button } from '@/ui/button';
 import { FailureState } from '@/ui/failure-state';
@@ -20,7 +20,8 @@ interface BoundaryState {
   failure: { error: unknown } | null;
 }
 
-class ScreenBoundary extends Component<{ children: ReactNode }, BoundaryState> {
+/** An error in one screen leaves the others working. */
+export class ScreenBoundary extends Component<{ children: ReactNode }, BoundaryState> {
   override state: BoundaryState = { failure: null };
 
   static getDerivedStateFromError(error: unknown): BoundaryState {
@@ -32,9 +33,4 @@ class ScreenBoundary extends Component<{ children: ReactNode }, BoundaryState> {
     if (!failure) return this.props.children;
     return <ScreenFailure error={failure.error} retry={() => this.setState({ failure: null })} />;
   }
-}
-
-/** A navigator's `screenLayout`: an error in one screen leaves the others working. */
-export function withBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
 }

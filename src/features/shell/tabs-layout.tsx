@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/icon';
 import { useColors } from '@/ui/theme';
 
-import { withBoundary } from './screen-boundary';
+import { screenLayout } from './screen-layout';
 
 const TABS = [
   { name: 'index', title: 'Map', icon: MapIcon },
@@ -30,7 +30,7 @@ export function TabsLayout(): ReactNode {
   const growth = Platform.OS === 'android' ? LABEL_HEIGHT * (fontScale - 1) : 0;
   return (
     <Tabs
-      screenLayout={withBoundary}
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
