@@ -1,7 +1,7 @@
 import type { StyleSpecification } from 'maplibre-gl';
 
 import type { MapScheme } from '@/ports/map';
-import { MAP_COLORS } from '@/ui/map-colors';
+import { PALETTE } from '@/ui/palette';
 
 import { DEEPEST_ZOOM, GRID, TILE_FOLDER } from './tile-set';
 
@@ -12,7 +12,7 @@ const PALETTES = {
 
 function basemapStyle(origin: string, scheme: MapScheme): StyleSpecification {
   const { sea, coast, line, name } = PALETTES[scheme];
-  const { land } = MAP_COLORS[scheme];
+  const { land } = PALETTE[scheme];
   const folder = `${origin}/${TILE_FOLDER}`;
   return {
     version: 8,

@@ -1,9 +1,9 @@
-import { MAP_COLORS } from '@/ui/map-colors';
+import { PALETTE } from '@/ui/palette';
 
 import type { Drawing } from './marks';
 
-const PINE = MAP_COLORS.light.ink;
-const CHALK = MAP_COLORS.dark.ink;
+const PINE = PALETTE.light.ink;
+const CHALK = PALETTE.dark.ink;
 const SIDE = 1024;
 
 const HILL =
@@ -34,7 +34,7 @@ const TRAIL = `<path d="M0 300C-130 300 -250 290 -262 350S-90 420 -130 480S-300 
   <ellipse cy="300" rx="66" ry="26" fill="${CHALK}"/>`;
 
 const PIN = `<linearGradient id="blaze" x2="0" y2="1">
-    <stop stop-color="${MAP_COLORS.dark.accent}"/><stop offset="1" stop-color="#E2520F"/>
+    <stop stop-color="${PALETTE.dark.accent}"/><stop offset="1" stop-color="#E2520F"/>
   </linearGradient>
   <path d="M-20 278C-84 186 -246 58 -246 -122A246 246 0 0 1 246 -122C246 58 84 186 20 278
     Q0 304 -20 278Z" fill="url(#blaze)"/>

@@ -1,8 +1,7 @@
 import * as lucide from 'lucide-static';
 
 import { DIGITS, PIN_RADIUS, type PinCategory } from '@/core/map/mark-image';
-import { CATEGORY_COLORS } from '@/ui/category-colors';
-import { MAP_COLORS } from '@/ui/map-colors';
+import { CATEGORY_COLORS, PALETTE } from '@/ui/palette';
 
 /** SVG elements around the origin, and the side of the square that holds them. */
 export interface Drawing {
@@ -11,8 +10,8 @@ export interface Drawing {
 }
 
 // A white rim sets every mark off from both basemaps, so one set serves light and dark.
-const { ink, accent } = MAP_COLORS.light;
-const GLOW = MAP_COLORS.dark.accent;
+const { ink, accent } = PALETTE.light;
+const GLOW = PALETTE.dark.accent;
 
 const ICONS: Record<PinCategory, string> = {
   travel: lucide.Plane,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { NO_INSETS } from '@/core/map/fit';
 import type { Size } from '@/core/map/view';
 import type { MapProps } from '@/ports/map';
-import { MAP_COLORS } from '@/ui/map-colors';
+import { PALETTE } from '@/ui/palette';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 
@@ -25,7 +25,7 @@ export function MapFrame({
 }: MapFrameProps): ReactElement {
   return (
     <View
-      style={[styles.frame, { backgroundColor: MAP_COLORS[scheme].land }]}
+      style={[styles.frame, { backgroundColor: PALETTE[scheme].land }]}
       onLayout={({ nativeEvent: { layout } }) =>
         onSize({ width: layout.width, height: layout.height })
       }

@@ -9,7 +9,7 @@ import type {
 import { COUNT_OFFSET, DIGIT_WIDTH, MARK_PIXEL_RATIO } from '@/core/map/mark-image';
 import type { SceneSource } from '@/core/map/scene';
 import type { MapScheme } from '@/ports/map';
-import { MAP_COLORS } from '@/ui/map-colors';
+import { PALETTE } from '@/ui/palette';
 
 export type SceneLayer = { source: SceneSource } & (
   FillLayerSpecification | LineLayerSpecification | SymbolLayerSpecification
@@ -26,7 +26,7 @@ function offsetAt(shift: number): ExpressionSpecification {
 
 /** How a scene is drawn, from the bottom up, in the style language that both engines share. */
 export function sceneLayers(scheme: MapScheme): SceneLayer[] {
-  const { accent, casing } = MAP_COLORS[scheme];
+  const { accent, ground: casing } = PALETTE[scheme];
   return [
     {
       id: 'scene-area-fill',
@@ -82,6 +82,6 @@ export function sceneLayers(scheme: MapScheme): SceneLayer[] {
 
 /** Layers wait for a style, so this one carries the pins when the real one can't be had. */
 export function plainStyle(scheme: MapScheme): StyleSpecification {
-  const paint = { 'background-color': MAP_COLORS[scheme].land };
+  const paint = { 'background-color': PALETTE[scheme].land };
   return { version: 8, sources: {}, layers: [{ id: 'plain', type: 'background', paint }] };
 }

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon } from './icon';
+import type { ColorRole } from './palette';
 import { Text } from './text';
-import { radius, space, useColors, type ColorRole } from './theme';
+import { radius, space, useColors } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 const KINDS = {

@@ -1,10 +1,11 @@
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
-import { radius, space, themedStyles } from './theme';
+import { MODEST_GROWTH, radius, size, space, themedStyles, useReadableWidth } from './theme';
+import { THUMBNAIL_WIDTH } from './thumbnail';
 import { Touchable } from './touchable';
 
 /** What a list can add to any card. */
@@ -31,39 +32,49 @@ interface CardProps extends CardExtras {
   badges?: (string | null | false | undefined)[];
 }
 
+/** As room runs out, the quiet line becomes two, and then the words go under the picture. */
+function useCardLayout(hasTrailing: boolean): { hasOneLine: boolean; isStacked: boolean } {
+  const width = Math.min(useWindowDimensions().width, size.panel);
+  const readable = useReadableWidth();
+  const end = hasTrailing ? size.target : space.lg;
+  const room = width - space.lg - THUMBNAIL_WIDTH - space.md - end;
+  return { hasOneLine: room >= 1.5 * readable, isStacked: room < readable };
+}
+
 /** A picture, two lines of title and one quiet line: the row that every list of content uses. */
 export function Card(props: CardProps): ReactNode {
   const { picture, title, detail, figure, badges = [], number, note, remark, trailing } = props;
   const styles = useStyles();
+  const { hasOneLine, isStacked } = useCardLayout(Boolean(trailing));
   const label = [title, detail, figure, ...badges, remark, note && `Note: ${note}`];
   return (
     <View style={[styles.card, props.selected && styles.selected]}>
       <Touchable
         aria-label={label.filter(Boolean).join(', ')}
         onPress={props.onPress}
-        style={[styles.target, !trailing && styles.alone]}
+        style={[styles.target, !trailing && styles.alone, isStacked && styles.stacked]}
       >
-        <View>
+        <View style={styles.picture}>
           {picture}
           {number !== undefined && (
             <View style={styles.number}>
-              <Text variant="badge" color="onAccent" centered maxFontSizeMultiplier={1.4}>
+              <Text variant="badge" color="onAccent" centered maxFontSizeMultiplier={MODEST_GROWTH}>
                 {number}
               </Text>
             </View>
           )}
         </View>
-        <View style={styles.words}>
+        <View style={[styles.words, !isStacked && styles.beside]}>
           <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
-          <View style={styles.line}>
+          <View style={hasOneLine && styles.line}>
             <Text variant="caption" color="quiet" numberOfLines={1} style={styles.shrinks}>
               {detail}
             </Text>
             {!!figure && (
               <Text variant="caption" color="quiet" numberOfLines={1} style={styles.stays}>
-                {`· ${figure}`}
+                {hasOneLine ? `· ${figure}` : figure}
               </Text>
             )}
           </View>
@@ -99,7 +110,15 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.sm,
   },
   alone: { paddingRight: space.lg },
-  words: { flex: 1, gap: 2 },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: space.xs,
+    paddingVertical: space.md,
+  },
+  picture: { width: THUMBNAIL_WIDTH },
+  words: { gap: 2 },
+  beside: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, overflow: 'hidden' },
   shrinks: { flexShrink: 1 },
   stays: { flexShrink: 0 },

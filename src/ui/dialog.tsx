@@ -86,9 +86,12 @@ export function Dialog({
             </ScrollView>
             {footer && <View style={styles.body}>{footer}</View>}
           </View>
+          {/* Inside the scrim, clear of the player. At its top, clear of the buttons. */}
+          <View style={[styles.toasts, { top: room.paddingTop }]}>
+            <ToastHost position="top" />
+          </View>
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
     </Modal>
   );
 }
@@ -97,6 +100,7 @@ const useStyles = themedStyles((colors) => ({
   window: { flex: 1 },
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   centred: { justifyContent: 'center', padding: space.lg },
+  toasts: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
     width: '100%',

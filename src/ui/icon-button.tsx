@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from './icon';
-import { radius, type ColorRole } from './theme';
+import type { ColorRole } from './palette';
+import { radius } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {

@@ -6,7 +6,7 @@ import { Announcement } from './announcement';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
-import { radius, space, themedStyles } from './theme';
+import { radius, space, themedStyles, useReadableWidth } from './theme';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -18,12 +18,15 @@ interface NoticeProps {
 /** A line about the state of a screen, which stays for as long as it is true. */
 export function Notice({ icon, message, action, style }: NoticeProps): ReactNode {
   const styles = useStyles();
+  const flexBasis = useReadableWidth();
   return (
     <View role="status" aria-live="polite" style={[styles.notice, style]}>
-      <Icon of={icon} size={18} color="accent" />
-      <Text variant="caption" style={styles.message}>
-        {message}
-      </Text>
+      <View style={[styles.words, action && { flexBasis }]}>
+        <Icon of={icon} size={18} color="accent" />
+        <Text variant="caption" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {/* iOS has no live regions. */}
       {Platform.OS === 'ios' && <Announcement words={message} onAppearing />}
       {action && <Button {...action} kind="plain" style={styles.action} />}
@@ -34,12 +37,21 @@ export function Notice({ icon, message, action, style }: NoticeProps): ReactNode
 const useStyles = themedStyles((colors) => ({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
     backgroundColor: colors.accentFill,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
-  action: { maxWidth: '45%', paddingHorizontal: space.xs },
+  words: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  message: { flexShrink: 1, paddingVertical: space.sm },
+  action: { paddingHorizontal: space.xs },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
-import { space } from './theme';
+import { space, useReadableWidth } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface RowProps extends Partial<Omit<TouchableProps, 'children' | 'style'>> {
@@ -29,6 +29,7 @@ export function Row({
   onPress,
   ...props
 }: RowProps): ReactNode {
+  const flexBasis = useReadableWidth();
   const content = (
     <>
       {icon && <Icon of={icon} color={danger ? 'danger' : 'quiet'} />}
@@ -43,13 +44,20 @@ export function Row({
           </Text>
         )}
       </View>
-      {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) {
+    return (
+      <View style={[styles.row, styles.wraps]}>
+        <View style={[styles.content, { flexBasis }]}>{content}</View>
+        {trailing}
+      </View>
+    );
+  }
   return (
     <Touchable {...props} onPress={onPress} style={styles.row}>
       {content}
+      {trailing}
     </Touchable>
   );
 }
@@ -62,6 +70,14 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
+  },
+  wraps: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: space.xs },
+  content: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
   },
   words: { flex: 1 },
 });

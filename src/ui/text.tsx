@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { Announcement } from './announcement';
-import { typography, useColors, type ColorRole } from './theme';
+import type { ColorRole } from './palette';
+import { MODEST_GROWTH, typography, useColors } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -26,6 +27,7 @@ export function Text({
   return (
     <>
       <NativeText
+        maxFontSizeMultiplier={variant === 'title' ? MODEST_GROWTH : undefined}
         {...props}
         style={[typography[variant], { color: colors[color], textAlign }, style]}
       />

@@ -3,46 +3,11 @@ import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'rea
 
 import type { Unsubscribe } from '@/core/signal';
 
-const light = {
-  ground: '#FFFFFF',
-  raised: '#FFFFFF',
-  fill: '#EDF2EE',
-  hairline: '#DAE2DC',
-  outline: '#7C8D84',
-  ink: '#12261E',
-  quiet: '#52645B',
-  accent: '#BF400B',
-  accentFill: '#FFF0E8',
-  onAccent: '#FFFFFF',
-  danger: '#B3203A',
-  scrim: 'rgba(10, 18, 15, 0.45)',
-  media: '#000000',
-  mediaBadge: 'rgba(10, 18, 15, 0.82)',
-  onMedia: '#FFFFFF',
-};
-
-export type Colors = typeof light;
-export type ColorRole = keyof Colors;
-
-const dark: Colors = {
-  ...light,
-  ground: '#0F1714',
-  raised: '#1A2521',
-  fill: '#25332D',
-  hairline: '#2C3B34',
-  outline: '#75887E',
-  ink: '#EDF3EF',
-  quiet: '#A3B4AB',
-  accent: '#FF9157',
-  accentFill: '#3A2518',
-  onAccent: '#1F0E04',
-  danger: '#FF8F9F',
-  scrim: 'rgba(0, 0, 0, 0.6)',
-};
+import { PALETTE, type Colors } from './palette';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { thumbnail: 6, control: 10, sheet: 18, pill: 999 } as const;
-export const size = { target: 44, column: 720, dialog: 480, wide: 900 } as const;
+export const size = { target: 44, panel: 400, column: 720, dialog: 480, wide: 900 } as const;
 
 /** For what floats on the map, and nothing else. */
 export const floating = { boxShadow: '0 2px 10px rgba(10, 18, 15, 0.22)' } as const;
@@ -58,6 +23,9 @@ export const typography = {
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '700', fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;
 
+/** How far large text enlarges what is large already, or has a fixed space. */
+export const MODEST_GROWTH = 1.4;
+
 function subscribeToScheme(listener: () => void): Unsubscribe {
   const subscription = Appearance.addChangeListener(listener);
   return () => subscription.remove();
@@ -70,11 +38,16 @@ export function useScheme(): 'light' | 'dark' {
 }
 
 export function useColors(): Colors {
-  return useScheme() === 'dark' ? dark : light;
+  return PALETTE[useScheme()];
 }
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= size.wide;
+}
+
+/** Words that would get less width than this take a line of their own. */
+export function useReadableWidth(): number {
+  return 116 * useWindowDimensions().fontScale;
 }
 
 /** Makes a hook that gives a style sheet in the current colours. */
@@ -82,8 +55,8 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   describe: (colors: Colors) => T,
 ): () => T {
   const sheets = {
-    light: StyleSheet.create(describe(light)),
-    dark: StyleSheet.create(describe(dark)),
+    light: StyleSheet.create(describe(PALETTE.light)),
+    dark: StyleSheet.create(describe(PALETTE.dark)),
   };
   return function useStyles() {
     return sheets[useScheme()];

@@ -7,10 +7,10 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { formatDuration } from '@/core/format';
 import type { VideoSummary } from '@/core/video';
 
-import { CATEGORY_COLORS } from './category-colors';
 import { Icon } from './icon';
+import { CATEGORY_COLORS } from './palette';
 import { Text } from './text';
-import { radius, space, themedStyles } from './theme';
+import { MODEST_GROWTH, radius, space, themedStyles } from './theme';
 
 /** YouTube asks that a thumbnail which starts playback be at least 120 x 70. */
 export const THUMBNAIL_WIDTH = 128;
@@ -70,7 +70,7 @@ export function VideoThumbnail({ video, width, children }: VideoThumbnailProps):
     <Thumbnail url={video.thumbnailUrl} width={width}>
       {length && (
         <View style={[styles.badge, video.isLive && styles.live]}>
-          <Text variant="badge" color="onMedia" maxFontSizeMultiplier={1.4}>
+          <Text variant="badge" color="onMedia" maxFontSizeMultiplier={MODEST_GROWTH}>
             {length}
           </Text>
         </View>

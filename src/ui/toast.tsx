@@ -1,12 +1,18 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastPosition,
+} from 'react-native-toast-message';
 
 import { messageFor } from '@/core/refusal';
+import { createSignal, type Unsubscribe } from '@/core/signal';
 
 import { Text } from './text';
-import { radius, size, space, themedStyles } from './theme';
+import { MODEST_GROWTH, radius, size, space, themedStyles } from './theme';
 import { Touchable } from './touchable';
 
 interface ToastContent {
@@ -16,23 +22,39 @@ interface ToastContent {
 
 const VISIBLE_MS = { plain: 4000, withAction: 8000 };
 const ABOVE_TAB_BAR = 72;
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
-/** Kept so that a toast outlives the dialog it was raised in, and waits for a host at launch. */
-let latest: { content: ToastContent; shown: boolean } | null = null;
+/** Kept so that a toast can pass from host to host, and wait for one at launch. */
+let latest: { content: ToastContent; shownAt?: number } | null = null;
+
+/** In the order of mounting. */
+let hosts: string[] = [];
+const hostsChanged = createSignal();
+
+function addHost(id: string): Unsubscribe {
+  hosts.push(id);
+  hostsChanged.emit();
+  return () => {
+    hosts = hosts.filter((other) => other !== id);
+    hostsChanged.emit();
+  };
+}
 
 function present(): void {
   const toast = latest;
   if (!toast) return;
+  const now = performance.now();
+  const lifetime = toast.content.action ? VISIBLE_MS.withAction : VISIBLE_MS.plain;
   Toast.show({
     props: toast.content,
-    visibilityTime: toast.content.action ? VISIBLE_MS.withAction : VISIBLE_MS.plain,
-    onShow: () => (toast.shown = true),
+    visibilityTime: (toast.shownAt ?? now) + lifetime - now,
+    onShow: () => (toast.shownAt ??= now),
     onHide: () => latest === toast && (latest = null),
   });
 }
 
 export function showToast(message: string, action?: ToastContent['action']): void {
-  latest = { content: { message, action }, shown: false };
+  latest = { content: { message, action } };
   present();
   // A phone's keyboard would hide it, and above the keyboard it could cover the player.
   if (Platform.OS !== 'web') Keyboard.dismiss();
@@ -56,7 +78,7 @@ function ToastCard({ isVisible, hide, props }: ToastConfigParams<ToastContent>):
   return (
     // A browser has no announcement call, and reads out alerts instead.
     <View role={Platform.OS === 'web' ? 'alert' : undefined} style={styles.toast}>
-      <Text color="ground" style={styles.message}>
+      <Text color="ground" maxFontSizeMultiplier={MODEST_GROWTH} style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -67,7 +89,12 @@ function ToastCard({ isVisible, hide, props }: ToastConfigParams<ToastContent>):
           }}
           style={styles.action}
         >
-          <Text variant="label" color="ground" style={styles.actionLabel}>
+          <Text
+            variant="label"
+            color="ground"
+            maxFontSizeMultiplier={MODEST_GROWTH}
+            style={styles.actionLabel}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -78,20 +105,26 @@ function ToastCard({ isVisible, hide, props }: ToastConfigParams<ToastContent>):
 
 const CONFIG: ToastConfig = { message: (params) => <ToastCard {...params} /> };
 
-/** One at the root, and one in each native modal, which would otherwise hide the root's. */
-export function ToastHost(): ReactNode {
+/** The root has one, as do dialogs and the player's screen. Only the newest shows toasts. */
+export function ToastHost({ position = 'bottom' }: { position?: ToastPosition }): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const reducesMotion = useReducedMotion();
+  const id = useId();
+  const isNewest = useSyncExternalStore(hostsChanged.subscribe, () => hosts.at(-1) === id);
+  useEffect(() => addHost(id), [id]);
   useEffect(() => {
-    if (!latest?.shown) present();
-    return present;
-  }, []);
+    if (isNewest) present();
+  }, [isNewest]);
+
+  if (!isNewest) return null;
   return (
     <Toast
       config={CONFIG}
       type="message"
-      position="bottom"
-      avoidKeyboard={false}
+      position={position}
+      topOffset={space.sm}
       bottomOffset={bottom + ABOVE_TAB_BAR}
+      animationConfig={reducesMotion ? AT_ONCE : undefined}
     />
   );
 }

@@ -9,6 +9,8 @@ import { YouTubeCredit } from '@/ui/youtube-credit';
 import { MiniMap } from './mini-map';
 
 const MAP_SHARE_OF_WINDOW = 0.27;
+/** Past this many characters, the large face would push the list out of sight. */
+const LONG_TITLE = 32;
 
 interface MapHeaderProps {
   title: string;
@@ -17,17 +19,18 @@ interface MapHeaderProps {
   credited: boolean;
   map: Omit<ComponentProps<typeof MiniMap>, 'style'>;
   /** Buttons. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Opens a Trail or a playlist: its map, its name, what it holds and what can be done with it. */
 export function MapHeader({ title, summary, credited, map, children }: MapHeaderProps): ReactNode {
   const height = Math.round(useWindowDimensions().height * MAP_SHARE_OF_WINDOW);
+  const variant = title.length > LONG_TITLE ? 'heading' : 'title';
   return (
     <View style={styles.header}>
       <MiniMap {...map} style={[styles.map, { height }]} />
       <View>
-        <Text role="heading" aria-level={2} variant="title" numberOfLines={4}>
+        <Text role="heading" aria-level={2} variant={variant} numberOfLines={4}>
           {title}
         </Text>
         <View style={styles.line}>
@@ -37,7 +40,7 @@ export function MapHeader({ title, summary, credited, map, children }: MapHeader
           {credited && <YouTubeCredit />}
         </View>
       </View>
-      <ButtonRow>{children}</ButtonRow>
+      {children && <ButtonRow>{children}</ButtonRow>}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { LatLng } from '@/core/geo';
-import { cameraAt, fitPoints, ZOOM } from '@/core/map/fit';
+import { cameraAt, fitPoints, NO_INSETS, ZOOM } from '@/core/map/fit';
 import { hitTest } from '@/core/map/hit-test';
 import type { Stop } from '@/core/map/marks';
 import { toPins } from '@/core/map/pin';
@@ -35,6 +35,7 @@ interface MiniMapProps<S extends Stop> {
 }
 
 const TRAVEL_MS = 1600;
+const ABOVE_CREDITS = { ...NO_INSETS, bottom: space.lg };
 
 /** A map that keeps its content in view until the user moves it. */
 export function MiniMap<S extends Stop>({ style, ...props }: MiniMapProps<S>): ReactNode {
@@ -75,7 +76,10 @@ function FittedMap<S extends Stop>({
   );
   const trails = useMemo(() => (stops ? [stops] : []), [stops]);
   const positions = useMemo(() => [...pins, ...trails.flat()], [pins, trails]);
-  const overview = useMemo(() => fitPoints(positions, size), [positions, size]);
+  const overview = useMemo(
+    () => fitPoints(positions, size, { insets: ABOVE_CREDITS }),
+    [positions, size],
+  );
   const selectedPin = pins.find(({ id }) => id === currentId);
   const currentStop = stops?.find(({ id }) => id === currentId);
   const { scene, marks } = useMapScene(view, { pins, trails, selectedPin, currentStop });

@@ -8,7 +8,7 @@ import { appLink } from '@/core/links/write-link';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { MODEST_GROWTH, space, themedStyles } from '@/ui/theme';
 
 import { readPageLink } from './page-link';
 
@@ -43,7 +43,13 @@ export function OpenInAppBar(): ReactNode {
         color="quiet"
         onPress={() => setOffer(null)}
       />
-      <Text aria-live="polite" variant="caption" color="quiet" style={styles.message}>
+      <Text
+        aria-live="polite"
+        variant="caption"
+        color="quiet"
+        maxFontSizeMultiplier={MODEST_GROWTH}
+        style={styles.message}
+      >
         {hasTried ? 'No app? It works here too.' : 'Map Video Discovery'}
       </Text>
       <Button

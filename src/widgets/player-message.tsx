@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { MODEST_GROWTH, space } from '@/ui/theme';
 
 interface PlayerMessageProps {
   icon: LucideIcon;
@@ -14,16 +14,24 @@ interface PlayerMessageProps {
   children?: ReactNode;
 }
 
+/** The player's space is fixed, and the buttons have to stay in it. */
+const WORDS = {
+  color: 'onMedia',
+  centered: true,
+  numberOfLines: 2,
+  maxFontSizeMultiplier: MODEST_GROWTH,
+} as const;
+
 /** Stands in the player's place when there is nothing to play. */
 export function PlayerMessage({ icon, title, message, children }: PlayerMessageProps): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.panel}>
       <Icon of={icon} size={26} color="onMedia" />
       <View role="status" aria-live="polite">
-        <Text variant="heading" color="onMedia" centered>
+        <Text variant="heading" {...WORDS}>
           {title}
         </Text>
-        <Text variant="caption" color="onMedia" centered>
+        <Text variant="caption" {...WORDS}>
           {message}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { locationOf, titleOf } from '@/core/entry';
 import { joinDetails } from '@/core/format';
@@ -12,7 +12,7 @@ import { EntryCard } from '@/ui/entry-card';
 import { Icon } from '@/ui/icon';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { MODEST_GROWTH, space, themedStyles } from '@/ui/theme';
 import { YouTubeCredit } from '@/ui/youtube-credit';
 
 interface NowPlayingProps {
@@ -77,21 +77,29 @@ interface TourControlsProps {
 
 export function TourControls({ progress, onPrevious, onNext }: TourControlsProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcons = width / fontScale >= 300;
   return (
     <View style={styles.controls}>
       <Button
         label="Previous"
-        icon={SkipBack}
+        icon={hasRoomForIcons ? SkipBack : undefined}
         disabled={!onPrevious}
         onPress={() => onPrevious?.()}
         style={styles.control}
       />
-      <Text aria-live="polite" variant="label" centered style={styles.progress}>
+      <Text
+        aria-live="polite"
+        variant="label"
+        centered
+        maxFontSizeMultiplier={MODEST_GROWTH}
+        style={styles.progress}
+      >
         {progress}
       </Text>
       <Button
         label="Next"
-        icon={SkipForward}
+        icon={hasRoomForIcons ? SkipForward : undefined}
         kind="primary"
         disabled={!onNext}
         onPress={() => onNext?.()}
@@ -119,6 +127,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.hairline,
   },
-  control: { minWidth: 108, paddingHorizontal: space.sm },
-  progress: { flexGrow: 1, flexBasis: 56 },
+  control: { flexGrow: 1, paddingHorizontal: space.sm },
+  progress: { flexGrow: 1 },
 }));

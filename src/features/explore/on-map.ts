@@ -1,6 +1,7 @@
 import type { ViewStyle } from 'react-native';
 
-import { floating, radius, type Colors } from '@/ui/theme';
+import type { Colors } from '@/ui/palette';
+import { floating, radius } from '@/ui/theme';
 
 /** The surface of what floats on the map. The hairline is for a dark map, which shows no shadow. */
 export function onMap(colors: Colors): ViewStyle {

@@ -9,7 +9,7 @@ import { routes } from '@/core/routes';
 import { useSettings } from '@/hooks/use-settings';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { radius, space, themedStyles } from '@/ui/theme';
+import { MODEST_GROWTH, radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { onMap } from './on-map';
@@ -21,7 +21,12 @@ export function SearchPill(): ReactNode {
     <View style={styles.pill}>
       <Touchable onPress={() => router.navigate(routes.placeSearch())} style={styles.search}>
         <Icon of={Search} />
-        <Text color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.prompt}>
+        <Text
+          color="quiet"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MODEST_GROWTH}
+          style={styles.prompt}
+        >
           Search places
         </Text>
       </Touchable>
@@ -33,14 +38,14 @@ export function SearchPill(): ReactNode {
       >
         {active > 0 ? (
           <View style={styles.badge}>
-            <Text variant="badge" color="onAccent" centered maxFontSizeMultiplier={1.4}>
+            <Text variant="badge" color="onAccent" centered maxFontSizeMultiplier={MODEST_GROWTH}>
               {active}
             </Text>
           </View>
         ) : (
           <Icon of={SlidersHorizontal} size={18} />
         )}
-        <Text variant="label" maxFontSizeMultiplier={1.4}>
+        <Text variant="label" maxFontSizeMultiplier={MODEST_GROWTH}>
           Filters
         </Text>
       </Touchable>

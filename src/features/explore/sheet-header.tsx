@@ -6,7 +6,7 @@ import { formatCoordinates } from '@/core/format';
 import { useServices } from '@/hooks/services';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
-import { size, space } from '@/ui/theme';
+import { MODEST_GROWTH, size, space } from '@/ui/theme';
 import { YouTubeCredit } from '@/ui/youtube-credit';
 
 import { FailureNotice } from './failure-notice';
@@ -45,7 +45,7 @@ export function SheetHeader({ state, close, onRetry, children }: SheetHeaderProp
             aria-live="polite"
             variant="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MODEST_GROWTH}
             style={styles.title}
           >
             {title}

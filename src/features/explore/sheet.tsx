@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/icon-button';
-import { floating, radius, space, themedStyles } from '@/ui/theme';
+import { floating, radius, size, space, themedStyles } from '@/ui/theme';
 
 import { SHEET_STOPS, type MapLayout } from './use-map-layout';
 
@@ -107,7 +107,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.hairline,
   },
   panel: {
-    width: 400,
+    width: size.panel,
     borderRightWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.ground,

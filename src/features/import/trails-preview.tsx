@@ -1,13 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList } from 'react-native';
 
 import { countByKind } from '@/core/count-by-kind';
 import type { ImportPlan } from '@/core/files/plan-import';
 import type { Stop } from '@/core/map/marks';
 import type { TrailDraft } from '@/core/trail-draft';
 import { SectionHeading } from '@/ui/section-heading';
-import { radius, space } from '@/ui/theme';
-import { MiniMap } from '@/widgets/mini-map';
+import { MapHeader } from '@/widgets/map-header';
 
 import { DraftRow } from './draft-row';
 import { Headline } from './headline';
@@ -19,6 +18,22 @@ function stopsOf({ items }: TrailDraft, trailIndex: number): Stop[] {
   );
 }
 
+function Overview({
+  fileName,
+  trails,
+}: {
+  fileName: string;
+  trails: ImportPlan['trails'];
+}): ReactNode {
+  const stops = useMemo(() => trails.flatMap(stopsOf), [trails]);
+  if (trails.length === 0) {
+    return <Headline title="No places to save" detail={`${fileName} holds no point on the map.`} />;
+  }
+  const title = countByKind(trails.flatMap(({ items }) => items));
+  if (stops.length === 0) return <Headline title={title} detail={fileName} />;
+  return <MapHeader title={title} summary={fileName} credited={false} map={{ stops }} />;
+}
+
 export function TrailsPreview({
   fileName,
   plan,
@@ -27,7 +42,6 @@ export function TrailsPreview({
   plan: ImportPlan;
 }): ReactNode {
   const { trails, skipped } = plan;
-  const stops = useMemo(() => trails.flatMap(stopsOf), [trails]);
   const sections = useMemo(
     () => trails.map(({ name, items }) => ({ name, data: items })),
     [trails],
@@ -35,12 +49,7 @@ export function TrailsPreview({
 
   const header = (
     <>
-      {trails.length > 0 ? (
-        <Headline title={countByKind(trails.flatMap(({ items }) => items))} detail={fileName} />
-      ) : (
-        <Headline title="No places to save" detail={`${fileName} holds no point on the map.`} />
-      )}
-      {stops.length > 0 && <MiniMap stops={stops} style={styles.map} />}
+      <Overview fileName={fileName} trails={trails} />
       {skipped.length > 0 && <SectionHeading>Skipped</SectionHeading>}
       {skipped.map((group) => (
         <SkippedRow key={group.reason} skipped={group} />
@@ -59,7 +68,3 @@ export function TrailsPreview({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 220, marginHorizontal: space.lg, borderRadius: radius.control },
-});

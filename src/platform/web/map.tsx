@@ -17,7 +17,7 @@ import { MapFrame } from '@/platform/map-frame';
 import { useBasemapRetry } from '@/platform/use-basemap-retry';
 import { useMapReports } from '@/platform/use-map-reports';
 import { FLIGHT_MS, type MapComponent, type MapProps, type MapStyles } from '@/ports/map';
-import { MAP_COLORS } from '@/ui/map-colors';
+import { PALETTE } from '@/ui/palette';
 
 import { CardMarker } from './map-card';
 import { fitContainer, openMap, reportGestures } from './map-engine';
@@ -38,7 +38,7 @@ function containerStyle({
   scheme,
   insets = NO_INSETS,
 }: MapProps): CSSProperties & Record<`--${string}`, string> {
-  const { land, ink, accent } = MAP_COLORS[scheme];
+  const { land, ink, accent } = PALETTE[scheme];
   return {
     position: 'absolute',
     inset: 0,
