@@ -248,6 +248,16 @@ test('no dialog or toast covers the player, in any window', async ({ app, page }
   }
   expect(app.requests.filter(({ url }) => url.includes('/embed/'))).toHaveLength(1);
 
+  await test.step('a toast that is showing moves into a dialog, and stays clear', async () => {
+    await page.setViewportSize({ width: 568, height: 320 });
+    await button(page, 'Hide this channel').click();
+    await button(page, 'Save to Trail').press('Enter');
+    await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+    await expectPlayerClearOf(app, toast(page, 'Channel hidden'));
+    await button(page, 'Undo').click();
+    await button(page, 'Close').click();
+  });
+
   await test.step('with no room beside the keyboard, the player gives way', async () => {
     await button(page, 'Save to Trail').click();
     await button(page, 'New').click();
