@@ -1,3 +1,4 @@
+import { createQueue } from '@/core/queue';
 import { Refusal } from '@/core/refusal';
 import { createSignal, type Unsubscribe } from '@/core/signal';
 import type { Query, SqlFile } from '@/ports/sql';
@@ -48,13 +49,9 @@ async function inTransaction<T>(query: Query, work: (query: Query) => Promise<T>
 export function createDatabase(file: SqlFile): Database {
   const changed = createSignal();
   file.otherTabs?.onWrite(changed.emit);
-  let tail: Promise<unknown> = Promise.resolve();
-
-  const read: Database['read'] = (work) => {
-    const result = tail.then(() => file.withConnection(work)).catch(nameDamage);
-    tail = result.catch(() => undefined);
-    return result;
-  };
+  const queue = createQueue();
+  const read: Database['read'] = (work) =>
+    queue.add(() => file.withConnection(work)).catch(nameDamage);
 
   return {
     query: (sql, params) => read((query) => query(sql, params)),
@@ -65,7 +62,7 @@ export function createDatabase(file: SqlFile): Database {
       changed.emit();
       return result;
     },
-    whenFree: () => tail,
+    whenFree: queue.whenFree,
     onChange: changed.subscribe,
   };
 }

@@ -3,15 +3,14 @@ import type { Database } from '@/data/database';
 
 export interface TrailPath {
   trailId: string;
-  name: string;
   /** The items that have a position, in order. `number` counts every item, as Trail Detail does. */
   stops: (LatLng & { number: number })[];
 }
 
 /** Every Trail as a line, for the main map. */
 export async function readTrailPaths(db: Database): Promise<TrailPath[]> {
-  const rows = await db.query<{ trailId: string; name: string; stops: string }>(`
-    SELECT trail.id AS trailId, name, (
+  const rows = await db.query<{ trailId: string; stops: string }>(`
+    SELECT trail.id AS trailId, (
       SELECT json_group_array(json_object('number', position + 1, 'lat', lat, 'lng', lng)) FROM (
         SELECT position, coalesce(item.lat, video.lat) AS lat, coalesce(item.lng, video.lng) AS lng
         FROM TrailItem item LEFT JOIN VideoSummary video ON kind = 'video' AND videoId = refId

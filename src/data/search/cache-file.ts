@@ -1,3 +1,4 @@
+import { createQueue } from '@/core/queue';
 import { createDatabase, DamagedDatabaseError, nameDamage, type Database } from '@/data/database';
 import { migrate, NewerDatabaseError, type Migration } from '@/data/migrate';
 import type { Databases, Query } from '@/ports/sql';
@@ -55,14 +56,8 @@ export interface CacheFile {
 
 export function createCacheFile(databases: Databases): CacheFile {
   let opened: Database | null = null;
-  let tail: Promise<unknown> = Promise.resolve();
-
-  /** One at a time, so that the file is never removed from under other work. */
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = tail.then(work);
-    tail = result.catch(() => undefined);
-    return result;
-  }
+  // One at a time, so that the file is never removed from under other work.
+  const inTurn = createQueue().add;
 
   async function open(): Promise<Database> {
     if (opened) return opened;

@@ -1,3 +1,5 @@
+import { createQueue } from '@/core/queue';
+
 /** How long a visible tab keeps its turn once asked, so that a burst of queries shares one. */
 const GRACE_MS = 50;
 
@@ -31,13 +33,7 @@ export function takeTurns<Handle>(name: string, exclusive: Exclusive<Handle>): I
   const requests = new BroadcastChannel(`${name}:turns`);
   let lock: AbortController | null = null;
   let handle: Handle | null = null;
-  let tail: Promise<unknown> = Promise.resolve();
-
-  function enqueue<T>(step: () => Promise<T>): Promise<T> {
-    const result = tail.then(step);
-    tail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createQueue().add;
 
   function unlock(): void {
     lock?.abort();
