@@ -11,6 +11,7 @@ import { MARKS_LAYER } from '@/platform/map-layers';
 import type { MapReports } from '@/platform/use-map-reports';
 
 const WORKER_URL = '/vendor/maplibre/maplibre-gl-worker.mjs';
+const DOUBLE_CLICK_MS = 250;
 
 /** Gives null in a browser with no WebGL. */
 export function openMap(
@@ -71,10 +72,15 @@ export function reportGestures(map: MapLibre, reports: MapReports): void {
     if (originalEvent) reports.steer('user');
     reportView();
   });
+  let heldClick: ReturnType<typeof setTimeout> | undefined;
   map.on('click', ({ lngLat, originalEvent }) => {
-    const isSecondClick = originalEvent.detail > 1;
-    if (originalEvent.target === canvas && !isSecondClick) reports.press(lngLat);
+    clearTimeout(heldClick);
+    if (originalEvent.target !== canvas || originalEvent.detail > 1) return;
+    // A double click zooms, so its first half must not spend a search. Fingers pinch instead.
+    if ((originalEvent as PointerEvent).pointerType === 'touch') reports.press(lngLat);
+    else heldClick = setTimeout(() => reports.press(lngLat), DOUBLE_CLICK_MS);
   });
+  map.on('remove', () => clearTimeout(heldClick));
   canvas.addEventListener('keydown', ({ key, repeat }) => {
     if (key === 'Enter' && !repeat) reports.press(map.getCenter());
   });
