@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
+import { Announcement } from '@/ui/announcement';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { MODEST_GROWTH, space } from '@/ui/theme';
@@ -27,6 +28,7 @@ export function PlayerMessage({ icon, title, message, children }: PlayerMessageP
   return (
     <ScrollView contentContainerStyle={styles.panel}>
       <Icon of={icon} size={26} color="onMedia" />
+      {Platform.OS === 'ios' && <Announcement words={title} onAppearing />}
       <View role="status" aria-live="polite">
         <Text variant="heading" {...WORDS}>
           {title}

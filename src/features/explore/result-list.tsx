@@ -65,6 +65,8 @@ export function ResultList(props: ListProps): ReactNode {
       ListFooterComponent={<ListEnding {...props} />}
       initialNumToRender={5}
       maxToRenderPerBatch={5}
+      // Its header opens dialogs, whose first tap it would otherwise take to close the keyboard.
+      keyboardShouldPersistTaps="handled"
       windowSize={3}
     />
   );

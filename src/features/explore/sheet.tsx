@@ -75,7 +75,11 @@ export function Sheet({ layout, header, children }: SheetProps): ReactNode {
         handleComponent={null}
         backgroundComponent={Background}
       >
-        <View role="region" aria-label="Results" style={styles.fills}>
+        <View
+          role="region"
+          aria-label="Results"
+          style={[styles.fills, { paddingLeft: safeArea.left, paddingRight: safeArea.right }]}
+        >
           <View onLayout={layout.measureSheetHeader}>
             <View style={styles.grip} />
             {header}

@@ -36,14 +36,12 @@ const NO_VIDEOS: FoundVideo[] = [];
 const UNMARKED = { saved: false, watched: false };
 const CHIP: Size = { width: 200, height: 48 };
 const BUTTONS: Size = { width: 64, height: 116 };
-const CREDITS: Size = { width: 140, height: 32 };
 
-/** Room for "Search this area", the buttons above the sheet and the map's credits, shown or not. */
+/** Room for "Search this area" and the buttons above the sheet, shown or not. */
 function controlsOn({ width, height }: Size, { top, bottom }: Insets): Rect[] {
   return [
     { ...CHIP, x: (width - CHIP.width) / 2, y: top },
     { ...BUTTONS, x: width - BUTTONS.width, y: height - bottom - BUTTONS.height },
-    { ...CREDITS, x: 0, y: height - bottom - CREDITS.height },
   ];
 }
 
