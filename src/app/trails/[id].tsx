@@ -1,1 +1,1 @@
-export { TrailScreen as default } from '@/features/trail/trail-screen';
+export { TrailScreen as default } from '@/features/trail-detail/trail-screen';

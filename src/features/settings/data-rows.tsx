@@ -15,7 +15,8 @@ import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { goToMap } from '@/ui/navigation';
 import { Row } from '@/ui/row';
 import { showToast } from '@/ui/toast';
-import { useBackUp } from '@/widgets/use-back-up';
+
+import { useBackUp } from './use-back-up';
 
 function ClearCacheRow(): ReactNode {
   const services = useServices();

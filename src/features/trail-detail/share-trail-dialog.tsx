@@ -19,8 +19,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
-
-import { useShareText } from './share';
+import { useShareText } from '@/widgets/share';
 
 function warningFor(message: string | null): string | null {
   const advice = 'A file arrives whole, and opens with Import on the Trails tab.';

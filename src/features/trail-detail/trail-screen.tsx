@@ -14,12 +14,12 @@ import { IconButton } from '@/ui/icon-button';
 import { Pending } from '@/ui/pending';
 import { Screen } from '@/ui/screen';
 import { OfflineBanner } from '@/widgets/offline-banner';
-import { ShareTrailDialog } from '@/widgets/share-trail-dialog';
 import { Tour, useTour } from '@/widgets/tour';
 import { useTrailMenu } from '@/widgets/trail-menu';
-import { useExportTrail } from '@/widgets/use-export-trail';
 
 import { ItemList } from './item-list';
+import { ShareTrailDialog } from './share-trail-dialog';
+import { useExportTrail } from './use-export-trail';
 
 const showTrails = (): void => router.dismissTo(routes.trails);
 
