@@ -39,17 +39,19 @@ export function useMapScene<S extends Stop = Stop>(
     () => areaShape(marker?.radiusKm ? { ...marker, radiusKm: marker.radiusKm } : null),
     [marker],
   );
-  const [shapesOf] = useState(createMarkShaper);
 
-  return useMemo(() => {
-    const marks: Marks<S> = {
-      pins: view ? pinsAround(view) : [],
-      stops: view ? stopsAround(view) : [],
-      selectedPin,
-      currentStop,
-      marker,
-    };
-    const summary = view ? summarise(marks, view) : 'Map';
-    return { marks, scene: { area, trails: lines, marks: shapesOf(marks), summary } };
-  }, [view, pinsAround, stopsAround, selectedPin, currentStop, marker, area, lines, shapesOf]);
+  const pinGroups = view ? pinsAround(view) : NONE;
+  const stopGroups = view ? stopsAround(view) : NONE;
+  const marks = useMemo(
+    (): Marks<S> => ({ pins: pinGroups, stops: stopGroups, selectedPin, currentStop, marker }),
+    [pinGroups, stopGroups, selectedPin, currentStop, marker],
+  );
+  const [shapesOf] = useState(createMarkShaper);
+  const shapes = useMemo(() => shapesOf(marks), [shapesOf, marks]);
+  const summary = view ? summarise(marks, view) : 'Map';
+
+  return useMemo(
+    () => ({ marks, scene: { area, trails: lines, marks: shapes, summary } }),
+    [marks, area, lines, shapes, summary],
+  );
 }

@@ -11,7 +11,7 @@ const byVideo = (rows: Awaited<ReturnType<typeof readMarks>>): [string, VideoMar
 
 /** Saved and watched, by video id, for those of `videoIds` that are either. */
 export function useVideoMarks(videoIds: readonly string[]): ReadonlyMap<string, VideoMarks> {
-  const { data } = useLibrary(['marks', videoIds], ({ db }) => readMarks(db, videoIds), {
+  const { data } = useLibrary(['marks', videoIds.join()], ({ db }) => readMarks(db, videoIds), {
     placeholderData: keepPreviousData,
     // A selection stays the same object while it is equal, even for other ids, so no pin is redrawn.
     select: byVideo,

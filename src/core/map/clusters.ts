@@ -17,7 +17,7 @@ export interface Group<T> extends LatLng {
   splitZoom: () => number | null;
 }
 
-/** Gives the groups in and around a view, at a cost that follows the answer and not the index. */
+/** Gives the groups in and around a view. After a small move, it gives the very same array. */
 export type ClusterIndex<T> = (view: MapView) => Group<T>[];
 
 /** How far past each edge to look, so that a pan finds its pins already drawn. */
@@ -85,10 +85,14 @@ export function createClusterIndex<T extends LatLng>(
   radius: number,
 ): ClusterIndex<T> {
   const levels: Level<T>[] = [];
+  let last = { area: '', groups: [] as Group<T>[] };
   return (view) => {
     // A flight to zoom 12 can land on 11.9999, and must still split what 12 splits.
     const zoom = clamp(Math.floor(view.zoom + 0.01), ZOOM.min, ZOOM.max);
     const groupsWithin = (levels[zoom] ??= clusterAt(items, radius, zoom));
-    return groupsWithin(boundsAround(view));
+    const bounds = boundsAround(view);
+    const area = JSON.stringify([zoom, bounds]);
+    if (area !== last.area) last = { area, groups: groupsWithin(bounds) };
+    return last.groups;
   };
 }

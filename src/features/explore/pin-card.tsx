@@ -16,9 +16,8 @@ import { onMap } from './on-map';
 /** Placing a card needs its size beforehand, so its text doesn't grow. The list has it full size. */
 const ONE_LINE = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
 
-export const PinCard = memo(function PinCard({ pin }: { pin: Pin }): ReactNode {
+export const PinCard = memo(function PinCard({ video, saved, watched }: Pin): ReactNode {
   const styles = useStyles();
-  const { video, saved, watched } = pin;
   const views = video.viewCount === null ? null : formatViews(video.viewCount);
   const facts = [video.title, video.channelTitle, views, lengthOf(video)].filter(Boolean);
   return (

@@ -88,7 +88,7 @@ export function VideoMap({
   const [place] = useState(createCardPlacer);
   const cards = useMemo(() => {
     const placed = view ? place(marks, view, { insets, controls: controlsOn(view, insets) }) : [];
-    return placed.map((card) => ({ ...card, element: <PinCard pin={card.pin} /> }));
+    return placed.map((card) => ({ ...card, element: <PinCard {...card.pin} /> }));
   }, [place, marks, view, insets]);
 
   function viewChanged(change: ViewChange): void {
