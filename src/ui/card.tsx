@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from './icon';
+import { NumberBadge } from './number-badge';
 import { Text } from './text';
-import { MODEST_GROWTH, radius, size, space, themedStyles, useReadableWidth } from './theme';
+import { size, space, themedStyles, useReadableWidth } from './theme';
 import { THUMBNAIL_WIDTH } from './thumbnail';
 import { Touchable } from './touchable';
 
@@ -56,13 +57,7 @@ export function Card(props: CardProps): ReactNode {
       >
         <View style={styles.picture}>
           {picture}
-          {number !== undefined && (
-            <View style={styles.number}>
-              <Text variant="badge" color="onAccent" centered maxFontSizeMultiplier={MODEST_GROWTH}>
-                {number}
-              </Text>
-            </View>
-          )}
+          {number !== undefined && <NumberBadge value={number} style={styles.number} />}
         </View>
         <View style={[styles.words, !isStacked && styles.beside]}>
           <Text variant="label" numberOfLines={2}>
@@ -122,13 +117,5 @@ const useStyles = themedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, overflow: 'hidden' },
   shrinks: { flexShrink: 1 },
   stays: { flexShrink: 0 },
-  number: {
-    position: 'absolute',
-    top: -space.xs,
-    left: -space.xs,
-    minWidth: 22,
-    padding: 3,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent,
-  },
+  number: { position: 'absolute', top: -space.xs, left: -space.xs },
 }));

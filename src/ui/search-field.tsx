@@ -56,7 +56,12 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   field: { justifyContent: 'center', borderRadius: radius.control, backgroundColor: colors.fill },
-  icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  icon: {
+    position: 'absolute',
+    width: size.target - space.xs,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   clear: { position: 'absolute', right: 0 },
   input: {
     minHeight: size.target,

@@ -1,5 +1,11 @@
 import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+import {
+  Appearance,
+  PixelRatio,
+  StyleSheet,
+  useWindowDimensions,
+  type TextStyle,
+} from 'react-native';
 
 import type { Unsubscribe } from '@/core/signal';
 
@@ -25,6 +31,7 @@ export const typography = {
 
 /** How far large text enlarges what is large already, or has a fixed space. */
 export const MODEST_GROWTH = 1.4;
+export const modestScale = (): number => Math.min(PixelRatio.getFontScale(), MODEST_GROWTH);
 
 function subscribeToScheme(listener: () => void): Unsubscribe {
   const subscription = Appearance.addChangeListener(listener);

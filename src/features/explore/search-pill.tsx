@@ -8,6 +8,7 @@ import { activeFilterCount } from '@/core/filters';
 import { routes } from '@/core/routes';
 import { useSettings } from '@/hooks/use-settings';
 import { Icon } from '@/ui/icon';
+import { NumberBadge } from '@/ui/number-badge';
 import { Text } from '@/ui/text';
 import { MODEST_GROWTH, radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -36,15 +37,7 @@ export function SearchPill(): ReactNode {
         onPress={() => router.navigate(routes.filters)}
         style={styles.filters}
       >
-        {active > 0 ? (
-          <View style={styles.badge}>
-            <Text variant="badge" color="onAccent" centered maxFontSizeMultiplier={MODEST_GROWTH}>
-              {active}
-            </Text>
-          </View>
-        ) : (
-          <Icon of={SlidersHorizontal} size={18} />
-        )}
+        {active > 0 ? <NumberBadge value={active} /> : <Icon of={SlidersHorizontal} size={18} />}
         <Text variant="label" maxFontSizeMultiplier={MODEST_GROWTH}>
           Filters
         </Text>
@@ -54,7 +47,13 @@ export function SearchPill(): ReactNode {
 }
 
 const row = { flexDirection: 'row', alignItems: 'center' } as const;
-const part = { ...row, minHeight: 50, gap: space.sm, paddingHorizontal: space.lg } as const;
+const part = {
+  ...row,
+  minHeight: 50,
+  gap: space.sm,
+  paddingHorizontal: space.lg,
+  borderRadius: radius.pill,
+} as const;
 
 const useStyles = themedStyles((colors) => ({
   pill: { ...row, ...onMap(colors) },
@@ -62,5 +61,4 @@ const useStyles = themedStyles((colors) => ({
   prompt: { flexShrink: 1 },
   divider: { width: 1, height: space.xl, backgroundColor: colors.hairline },
   filters: part,
-  badge: { minWidth: 22, padding: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
 }));

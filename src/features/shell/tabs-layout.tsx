@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/ui/icon';
 import { useColors } from '@/ui/theme';
 
 import { screenLayout } from './screen-layout';
@@ -39,15 +38,13 @@ export function TabsLayout(): ReactNode {
         tabBarLabelStyle: { fontSize: 12, lineHeight: LABEL_HEIGHT, fontWeight: '600' },
       }}
     >
-      {TABS.map(({ name, title, icon }) => (
+      {TABS.map(({ name, title, icon: Glyph }) => (
         <Tabs.Screen
           key={name}
           name={name}
           options={{
             title,
-            tabBarIcon: ({ focused }) => (
-              <Icon of={icon} size={22} color={focused ? 'accent' : 'quiet'} />
-            ),
+            tabBarIcon: ({ color }) => <Glyph aria-hidden size={22} color={color} />,
           }}
         />
       ))}
