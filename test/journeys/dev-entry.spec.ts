@@ -1,6 +1,8 @@
+import type { Locator } from '@playwright/test';
 import { spawn } from 'node:child_process';
 
 import { expect, test as journey } from '../support/journey';
+import { mapOf } from '../support/map';
 
 const test = journey.extend<{ devUrl: string }>({
   async devUrl({ baseURL }, provide) {
@@ -22,6 +24,14 @@ const test = journey.extend<{ devUrl: string }>({
     }
   },
 });
+
+/** Neither covers the other, and no more than a border lies between them. */
+async function expectDirectlyAbove(upper: Locator, lower: Locator) {
+  await expect(async () => {
+    const [above, below] = [(await upper.boundingBox())!, (await lower.boundingBox())!];
+    expect([0, 1]).toContain(Math.round(below.y - above.y - above.height));
+  }).toPass({ timeout: 15_000 });
+}
 
 // Metro bundles the whole app from nothing on the first request.
 test.setTimeout(480_000);
@@ -46,11 +56,18 @@ test('the dev entry comes up marked, and needs nothing but localhost', async ({ 
   const ad = page.getByRole('complementary', { name: 'Sample ad' });
   await expect(card).toBeVisible();
   await expect(ad).toBeHidden();
+  const [map, tabs] = [mapOf(page), page.getByRole('tablist')];
+  await expectDirectlyAbove(map, tabs);
   await strip.click();
   await page.getByRole('checkbox', { name: /^Ad banner/ }).click();
   await page.getByRole('checkbox', { name: /^Out of quota/ }).click();
   await strip.click();
-  await expect(ad).toBeVisible();
+  await expectDirectlyAbove(map, ad);
+  await expectDirectlyAbove(ad, tabs);
+  await card.click();
+  await expect(player).toBeVisible();
+  await expect(page.getByText('Sample ad')).toBeHidden();
+  await page.goBack();
   await page.getByRole('button', { name: 'Search this area' }).click();
   await expect(page.getByText('Video search is busy, try later').first()).toBeVisible();
 
