@@ -14,7 +14,7 @@ import type { Pin } from './pin';
 import { project, viewContains, type MapView, type Size } from './view';
 
 /** Fits a 16:9 thumbnail over YouTube's minimum of 120 by 70, a title and a quiet line. */
-export const PIN_CARD_SIZE: Size = { width: 148, height: 122 };
+const PIN_CARD_SIZE: Size = { width: 148, height: 122 };
 
 export interface PlacedCard extends CardFrame {
   pin: Pin;
