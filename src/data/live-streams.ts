@@ -51,7 +51,7 @@ export async function liveBySearch(sources: Sources, channelId: string): Promise
   if (!videoIds) {
     videoIds = await searchLive(sources, channelId);
     const answer = { key, scope: key, circle: null, videoIds, nextPageToken: null };
-    await cache.answers.put({ ...answer, createdAt: timestamp(now) });
+    cache.answers.put({ ...answer, createdAt: timestamp(now) });
   }
   return liveAmong(sources, videoIds);
 }

@@ -15,7 +15,7 @@ async function readIds(
   const page = await youtube.playlistItems(playlistId, pageToken);
   const { items: videoIds, nextPageToken } = page;
   const createdAt = new Date(now()).toISOString();
-  await cache.answers.put({
+  cache.answers.put({
     key,
     scope: 'playlist',
     circle: null,

@@ -70,9 +70,10 @@ it('drops the oldest videos beyond its cap', async () => {
   const map = launch();
   await map.pan(viewOf(LISBON));
   jest.setSystemTime(Date.now() + HOUR);
-  await map.cache.details.put(
+  map.cache.details.put(
     new Map(Array.from({ length: MAX_CACHED_VIDEOS }, (_, id) => [`v${id}`, null])),
   );
+  await map.cache.sizeInBytes();
   const left = await run(
     map,
     "SELECT count(*) AS held, sum(videoId LIKE 'lisbon%') AS old FROM CachedVideo",

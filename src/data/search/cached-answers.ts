@@ -9,6 +9,7 @@ import { keepNewest, type CacheFile } from './cache-file';
 const MAX_ANSWERS = 2000;
 /** Bounds the work of a pan, however much has been searched under it. */
 const MAX_ANSWERS_IN_VIEW = 24;
+const MAX_LOOKUPS = 32;
 /** Circles are indexed by size, so that a lookup reads only the latitudes each size reaches from. */
 const SIZES_KM = [4, 16, 64, 256, MAX_SEARCH_RADIUS_KM];
 
@@ -26,7 +27,7 @@ export interface CachedAnswers {
   get: (key: string) => Promise<Answer | null>;
   /** Answers whose circles touch this one, the best fitting first. */
   near: (scope: string, circle: Circle) => Promise<Answer[]>;
-  put: (answer: Answer) => Promise<void>;
+  put: (answer: Answer) => void;
   forget: () => void;
 }
 
@@ -43,8 +44,10 @@ function toAnswer({ key, scope, lat, lng, radiusKm, sizeKm, createdAt, body }: R
 }
 
 export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers {
-  /** What a full disk wouldn't take. Searches are too scarce to spend twice. */
-  let unsaved: Row[] = [];
+  /** The latest answers. They show without waiting for the disk, and even if it is full. */
+  let latest: Row[] = [];
+  /** What the file gave to the last few lookups, since each is made again after its search. */
+  const looked = new Map<string, Row[]>();
 
   async function read(
     sql: string,
@@ -52,11 +55,21 @@ export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers 
     choose: (rows: Row[]) => Row[],
   ): Promise<Answer[]> {
     const answersAmong = (stored: Row[]): Answer[] => {
-      const rows = new Map([...stored, ...unsaved].map((row) => [row.key, row])).values();
+      const rows = new Map([...stored, ...latest].map((row) => [row.key, row])).values();
       const fresh = [...rows].filter((row) => isFresh(row.createdAt, LIFETIME_MS.response, now()));
       return choose(fresh).map(toAnswer);
     };
-    const answers = await file.attempt((db) => db.query<Row>(sql, params).then(answersAmong));
+    const lookup = JSON.stringify(params);
+    const seen = looked.get(lookup);
+    if (seen) return answersAmong(seen);
+
+    const answers = await file.attempt(async (db) => {
+      const stored = await db.query<Row>(sql, params);
+      const found = answersAmong(stored);
+      if (looked.size >= MAX_LOOKUPS) looked.clear();
+      looked.set(lookup, stored);
+      return found;
+    });
     return answers ?? answersAmong([]);
   }
 
@@ -80,9 +93,15 @@ export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers 
       );
     },
 
-    async put(answer) {
+    put(answer) {
       const row = toRow(answer);
-      const saved = await file.attempt((db) =>
+      // An answer that leaves memory is missing from lookups made before it was stored.
+      if (latest.length === 2 * MAX_ANSWERS_IN_VIEW) {
+        latest = latest.slice(MAX_ANSWERS_IN_VIEW);
+        looked.clear();
+      }
+      latest.push(row);
+      void file.attempt((db) =>
         db.write(async (query) => {
           const columns = Object.keys(row);
           await query(
@@ -90,15 +109,13 @@ export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers 
             Object.values(row),
           );
           await keepNewest(query, 'ApiCacheEntry', MAX_ANSWERS);
-          return true;
         }),
       );
-      const others = unsaved.filter(({ key }) => key !== row.key);
-      unsaved = saved ? others : [...others, row].slice(-MAX_ANSWERS_IN_VIEW);
     },
 
     forget() {
-      unsaved = [];
+      latest = [];
+      looked.clear();
     },
   };
 }

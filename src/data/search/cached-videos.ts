@@ -13,7 +13,8 @@ export type HeldVideos = Map<string, VideoSummary | null>;
 
 export interface CachedVideos {
   get: (videoIds: readonly string[]) => Promise<HeldVideos>;
-  put: (videos: HeldVideos) => Promise<void>;
+  /** They can be read at once, and reach the disk in their turn. */
+  put: (videos: HeldVideos) => void;
   forget: () => void;
 }
 
@@ -69,10 +70,10 @@ export function createCachedVideos(file: CacheFile, now: Clock): CachedVideos {
       return new Map(entries.map(({ videoId, video }) => [videoId, video]));
     },
 
-    async put(videos) {
+    put(videos) {
       const createdAt = now();
       remember([...videos].map(([videoId, video]) => ({ videoId, createdAt, video })));
-      await file.attempt((db) =>
+      void file.attempt((db) =>
         db.write(async (query) => {
           await query(
             'REPLACE INTO CachedVideo SELECT value ->> 0, ?, value -> 1 FROM json_each(?)',

@@ -30,7 +30,7 @@ export function createSearcher(sources: Sources): Searcher {
     if (await cache.pause.get()) await cache.pause.set(null);
 
     const held = await cache.details.get(items);
-    const stored = cache.answers.put({
+    cache.answers.put({
       key: keyOf(request),
       scope: scopeOf(request.question),
       circle: request.circle,
@@ -39,7 +39,7 @@ export function createSearcher(sources: Sources): Searcher {
       createdAt: new Date(askedAt).toISOString(),
     });
     const unknown = items.filter((id) => !held.has(id));
-    await fetchSummaries(sources, unknown).finally(() => stored);
+    await fetchSummaries(sources, unknown);
   }
 
   function once(request: SearchRequest, work: () => Promise<void>): Promise<void> {

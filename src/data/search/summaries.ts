@@ -38,7 +38,7 @@ export async function fetchSummaries(
   if (fetched.size === 0) return fetched;
   const { found } = await notingPause(sources, sources.youtube.videoSummaries(videoIds));
   for (const video of found) fetched.set(video.videoId, video);
-  await sources.cache.details.put(fetched);
+  sources.cache.details.put(fetched);
   return fetched;
 }
 
