@@ -8,12 +8,13 @@ import { formatDuration, formatViews, joinDetails } from '@/core/format';
 import { messageFor } from '@/core/refusal';
 import type { VideoSummary } from '@/core/video';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { VideoLookup } from '@/hooks/use-video';
 import { Notice } from '@/ui/notice';
 import { CATEGORY_COLORS } from '@/ui/palette';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { OfflineBanner } from '@/widgets/offline-banner';
+
+import type { VideoLookup } from './use-video';
 
 function Facts({ video }: { video: VideoSummary }): ReactNode {
   const styles = useStyles();

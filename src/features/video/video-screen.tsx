@@ -1,13 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { formatDuration } from '@/core/format';
 import { readStartTime } from '@/core/links/start-time';
 import { isYouTubeId } from '@/core/youtube-id';
 import { youtubeUrls } from '@/core/youtube-urls';
-import { useServices } from '@/hooks/services';
-import { useVideo } from '@/hooks/use-video';
 import { useVideoMarks } from '@/hooks/use-video-marks';
 import { openOutside } from '@/ui/open-outside';
 import { space } from '@/ui/theme';
@@ -15,7 +13,6 @@ import { YouTubeCredit } from '@/ui/youtube-credit';
 import { BadLink } from '@/widgets/bad-link';
 import { VideoPlayer, type VideoPlayerHandle } from '@/widgets/player';
 import { PlayerScreen } from '@/widgets/player-screen';
-import { recordVideoView } from '@/widgets/record-view';
 import { SaveToTrail } from '@/widgets/save-to-trail';
 
 import { ChannelSection } from './channel-section';
@@ -24,6 +21,7 @@ import { Description } from './description';
 import { GoneVideo } from './gone-video';
 import { Headline } from './headline';
 import { PlaceSection } from './place-section';
+import { useVideo } from './use-video';
 import { VideoActions } from './video-actions';
 
 export function VideoScreen(): ReactNode {
@@ -34,15 +32,12 @@ export function VideoScreen(): ReactNode {
 }
 
 function VideoDetail({ videoId, startSec }: { videoId: string; startSec?: number }): ReactNode {
-  const { recent } = useServices();
   const lookup = useVideo(videoId);
   const { entry } = lookup;
   const { video, description } = entry;
   const isSaved = useVideoMarks([videoId]).get(videoId)?.saved ?? false;
   const player = useRef<VideoPlayerHandle>(null);
   const [saving, setSaving] = useState<{ startSec?: number } | null>(null);
-
-  useEffect(() => void recordVideoView(recent, videoId), [recent, videoId]);
 
   function playFrom(seconds: number): void {
     if (video?.embeddable) player.current?.seekTo(seconds);

@@ -1,12 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { KnownVideo } from '@/data/library/videos';
-
-import { useServices } from './services';
-import { useIsForeground } from './use-is-foreground';
-import { useIsOnline } from './use-is-online';
-import { useLibrary } from './use-library';
+import { useServices } from '@/hooks/services';
+import { useIsForeground } from '@/hooks/use-is-foreground';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useLibrary } from '@/hooks/use-library';
+import { recordVideoView } from '@/widgets/record-view';
 
 export interface VideoLookup {
   entry: KnownVideo;
@@ -27,15 +27,23 @@ const UNKNOWN = {
   wasLive: false,
 } as const;
 
-/** What the device knows about a video at once, then what YouTube says if that is stale. */
+/** Enters a video in Recent. Gives what the device knows at once, then YouTube's word if that is stale. */
 export function useVideo(videoId: string): VideoLookup {
-  const { videos, now } = useServices();
+  const { videos, recent, now } = useServices();
   const [doubtedAt, setDoubtedAt] = useState<number>();
   const known = useLibrary(['video', videoId], () => videos.known([videoId]));
+
+  // After the read, which would wait for the write. Before the refresh, which keeps only what is held.
+  const [isRecorded, setIsRecorded] = useState(false);
+  const isRead = known.isFetched;
+  useEffect(() => {
+    if (isRead) void recordVideoView(recent, videoId).then(() => setIsRecorded(true));
+  }, [isRead, recent, videoId]);
+
   const refreshed = useQuery({
     queryKey: ['refreshed video', videoId, useIsOnline(), doubtedAt],
     queryFn: () => videos.refresh([videoId], doubtedAt),
-    enabled: useIsForeground(),
+    enabled: useIsForeground() && isRecorded,
     placeholderData: keepPreviousData,
   });
   return {
