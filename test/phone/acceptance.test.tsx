@@ -48,7 +48,7 @@ test('checks 1 to 5: a pan, the cache offline and a day later, a tap and a categ
   // 1. Map query
   await phone.map.panTo({ ...LISBON, zoom: 12.5 });
   await expectDrawn('pin-food', 'pin-travel');
-  const card = screen.getByRole('button', { name: /^Tram,/ });
+  const card = await screen.findByRole('button', { name: /^Tram,/ });
   for (const text of ['Tram', 'Sample Channel', /1\.2K views/, '0:04:05']) {
     expect(within(card).getByText(text)).toBeOnTheScreen();
   }

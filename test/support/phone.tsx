@@ -1,5 +1,6 @@
 // Renders the whole app through the real phone adapters. `docs/testing.md` shows how to use it.
 import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 
 import { createPorts } from '@/platform/create-ports';
 import type { Ports } from '@/ports/ports';
@@ -31,6 +32,8 @@ export async function launchPhone({ standIn, ports, ...state }: PhoneOptions = {
     await act(async () => undefined);
   }
   await launch();
+  // A toast waits for a host, so an earlier test's last one would show here.
+  await act(async () => Toast.hide());
 
   return {
     youtube,
