@@ -88,7 +88,8 @@ test('checks 1 to 5: a pan, the cache offline and a day later, a tap and a categ
   fireEvent(await screen.findByLabelText('Radius'), 'valueChange', 5);
   await press('Apply');
   await screen.findByLabelText('Filters, 1 active');
-  await phone.map.tap(LISBON);
+  // Off the centre, where the pan's own circle would answer it.
+  await phone.map.tap(kmFrom(LISBON, 0, -1));
   await screen.findByText(/^2 videos within 5 km/);
   expect(searches().at(-1)?.params).toMatchObject({ locationRadius: '5km' });
   expect(images()).toContain('marker');
