@@ -40,9 +40,10 @@ export function usePlaceSearch(): PlaceSearchState {
   const [settled, setSettled] = useState(sharedName);
 
   useEffect(() => {
+    if (typed === settled) return;
     const timer = setTimeout(() => setSettled(typed), DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [typed]);
+  }, [typed, settled]);
 
   const searchFor = (text: string): FetchQueryOptions<PlaceSuggestion[]> => ({
     queryKey: ['places', text],
