@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import which from 'which';
 
 const PORT = process.env.PORT ?? '8090';
@@ -12,6 +13,7 @@ export default defineConfig({
   testDir: 'test/journeys',
   outputDir: '.build/journeys',
   fullyParallel: true,
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
@@ -20,8 +22,9 @@ export default defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    // WebGL is drawn in software here, where every pixel costs.
-    deviceScaleFactor: 1,
+    // With no graphics card, every pixel and every frame of a flight costs processor time.
+    deviceScaleFactor: 0.5,
+    reducedMotion: 'reduce',
     locale: 'en-GB',
     timezoneId: 'Europe/Lisbon',
     actionTimeout: 20_000,

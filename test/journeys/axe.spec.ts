@@ -6,8 +6,7 @@ import { VARIED_VIDEOS, walk, WALKS } from '../support/screens';
 
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
-// With nothing fading in, every colour is measured as it will stay.
-test.use({ standIn: VARIED_VIDEOS, reducedMotion: 'reduce' });
+test.use({ standIn: VARIED_VIDEOS });
 
 async function seriousFaults(page: Page, rules?: string[]) {
   // This mode opens no second page, and leaves out the player's frame, which is YouTube's.

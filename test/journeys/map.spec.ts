@@ -37,6 +37,9 @@ test.use({
   standIn: { videos: [...IN_TOWN, ...FURTHER_EAST] },
 });
 
+// A flight passes over other views on its way, and must search none of them.
+test.use({ reducedMotion: 'no-preference' });
+
 test('a pan finds videos, and the exact position never leaves the device', async ({
   app,
   page,

@@ -33,6 +33,9 @@ async function goTo(page: Page, text: string) {
   await page.keyboard.press('Enter');
 }
 
+// A flight passes over other views on its way, and must search none of them.
+test.use({ reducedMotion: 'no-preference' });
+
 test('suggestions need two characters and a pause of 300 ms, and Enter needs no pause', async ({
   app,
   page,
