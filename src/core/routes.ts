@@ -6,6 +6,7 @@ export const routes = {
   map: (focus?: MapFocus): string => (focus ? `/?focus=${packParam(focus)}` : '/'),
   placeSearch: (name?: string): string => (name ? `/search?name=${packParam(name)}` : '/search'),
   filters: '/filters',
+  filtersOverShared: '/filters?shared=1',
   video: (videoId: string, startSec?: number): string =>
     `/video/${videoId}${startSec ? `?t=${startSec}` : ''}`,
   channel: (channelId: string): string => `/channel/${channelId}`,

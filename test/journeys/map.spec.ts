@@ -201,3 +201,17 @@ test.describe('with no access to location', () => {
     await expect(mapOf(page)).toHaveAccessibleName(/marker/);
   });
 });
+
+test('the sheet keeps its stop while other screens cover the Map', async ({ app, page }) => {
+  await app.start();
+  await expect(button(page, 'Surprise me')).toBeInViewport();
+  await page.getByRole('tab', { name: 'Trails' }).click();
+  await button(page, 'Import').click();
+  // Long enough for the sheet to finish any slide, both here and on the way back.
+  const rest = () => page.waitForTimeout(1500);
+  await rest();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await rest();
+  await expect(button(page, 'Surprise me')).toBeInViewport();
+});

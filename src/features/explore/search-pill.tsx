@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { activeFilterCount } from '@/core/filters';
 import { routes } from '@/core/routes';
+import type { Explorer } from '@/data/search/explorer';
 import { useSettings } from '@/hooks/use-settings';
 import { Icon } from '@/ui/icon';
 import { NumberBadge } from '@/ui/number-badge';
@@ -15,9 +16,16 @@ import { Touchable } from '@/ui/touchable';
 
 import { onMap } from './on-map';
 
-export function SearchPill(): ReactNode {
+export function SearchPill({ explorer }: { explorer: Explorer }): ReactNode {
   const styles = useStyles();
   const active = activeFilterCount(useSettings().filters);
+
+  function openFilters(): void {
+    const { subject } = explorer.getSnapshot().results;
+    const isShared = subject?.kind === 'place' && subject.sharedFilters;
+    router.navigate(isShared ? routes.filtersOverShared : routes.filters);
+  }
+
   return (
     <View style={styles.pill}>
       <Touchable onPress={() => router.navigate(routes.placeSearch())} style={styles.search}>
@@ -34,7 +42,7 @@ export function SearchPill(): ReactNode {
       <View style={styles.divider} />
       <Touchable
         aria-label={active > 0 ? `Filters, ${active} active` : 'Filters'}
-        onPress={() => router.navigate(routes.filters)}
+        onPress={openFilters}
         style={styles.filters}
       >
         {active > 0 ? <NumberBadge value={active} /> : <Icon of={SlidersHorizontal} size={18} />}

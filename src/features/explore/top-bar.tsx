@@ -31,7 +31,7 @@ export function TopBar({ explorer, layout, tilesFailing, onSearchArea }: TopBarP
         onLayout={layout.measureTopBar}
         style={[styles.fixed, { paddingTop: Math.max(safeArea.top + space.xs, space.md) }]}
       >
-        <SearchPill />
+        <SearchPill explorer={explorer} />
         <OfflineBanner forced={tilesFailing} style={styles.banner} />
       </View>
       {offersSearch && mapInSight && (

@@ -1,5 +1,6 @@
-import { useNavigation } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import Info from 'lucide-react-native/icons/info';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { useSettings } from '@/hooks/use-settings';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { goBack } from '@/ui/navigation';
+import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { space, themedStyles } from '@/ui/theme';
@@ -22,8 +24,15 @@ import { useFilterForm, type FilterForm } from './use-filter-form';
 
 function Fields({ values, set, problems }: FilterForm): ReactNode {
   const styles = useStyles();
+  const { shared } = useLocalSearchParams();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      {!!shared && (
+        <Notice
+          icon={Info}
+          message="These are your own filters. Changing them replaces the sender’s for this place."
+        />
+      )}
       <CategoryChips value={values.categories} onChange={set('categories')} />
       <TextField
         label="Keyword"
