@@ -34,7 +34,11 @@ export function TourEnding({ title, onLoadMore, onReplay, onClose }: TourEndingP
     );
   }
   return (
-    <PlayerMessage icon={Flag} title="End of the tour" message={`That was all of “${title}”.`}>
+    <PlayerMessage
+      icon={Flag}
+      title="End of the tour"
+      message={`That was the last video of “${title}”.`}
+    >
       <Button label="Play again" kind="primary" onPress={onReplay} />
       {back}
     </PlayerMessage>

@@ -1,3 +1,4 @@
+import Radio from 'lucide-react-native/icons/radio';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -26,6 +27,9 @@ export function NowPlaying({ stop, skipped }: NowPlayingProps): ReactNode {
   return (
     <View style={styles.caption}>
       {skips && <Notice icon={SkipForward} message={skips} />}
+      {stop?.state === 'ended' && (
+        <Notice icon={Radio} message="This stream has ended, so this is its recording." />
+      )}
       {stop && (
         <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
           {titleOf(stop)}

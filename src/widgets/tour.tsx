@@ -3,8 +3,7 @@ import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { stopsOf } from '@/core/entry';
-import { tourPosition, type TourEntry } from '@/core/player/tour';
+import { tourPosition, tourStops, type TourEntry } from '@/core/player/tour';
 
 import { MiniMap } from './mini-map';
 import { PlayerScreen } from './player-screen';
@@ -47,7 +46,7 @@ interface TourProps {
 /** A whole screen that plays videos in order, while a map travels from stop to stop. */
 export function Tour({ title, entries, onClose, hasMore, onNeedMore }: TourProps): ReactNode {
   const videos = useMemo(() => entries.filter((entry) => entry.kind === 'video'), [entries]);
-  const stops = useMemo(() => stopsOf(videos), [videos]);
+  const stops = useMemo(() => tourStops(entries), [entries]);
   const [target, goTo] = useState(0);
   const [refused, setRefused] = useState<ReadonlySet<string>>(new Set());
   const { current, previous, next, skipped } = tourPosition(videos, target, refused);
@@ -98,7 +97,7 @@ export function Tour({ title, entries, onClose, hasMore, onNeedMore }: TourProps
               <MiniMap
                 stops={stops}
                 currentId={current?.toString()}
-                onStopPress={({ number }) => goTo(number - 1)}
+                onStopPress={({ id }) => goTo(Number(id))}
                 style={sharesPane ? styles.mapStrip : styles.fill}
               />
             )}

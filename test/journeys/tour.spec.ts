@@ -63,6 +63,7 @@ test('Play Trail plays its videos in order, skips with a word, and ends', async 
   await test.step('each kind of Back returns to the list', async () => {
     const headerBack = () => button(page, 'Back').click();
     await headerBack();
+    await expect(page).not.toHaveURL(/tour/);
     for (const goBack of [() => page.goBack(), () => page.reload().then(headerBack)]) {
       await button(page, 'Play Trail').click();
       await expect(page).toHaveURL(/\?tour=1$/);

@@ -1,5 +1,5 @@
 import { videoSummary } from '../../../test/support/watching';
-import { describeSkipped, tourPosition, type TourVideo } from './tour';
+import { describeSkipped, tourPosition, tourStops, type TourVideo } from './tour';
 
 const entry = (...args: Parameters<typeof videoSummary>): TourVideo => ({
   kind: 'video',
@@ -55,5 +55,13 @@ test('says what was skipped', () => {
     'Skipped a video that is unavailable',
     "Skipped “Concert”, which can't play here",
     "Skipped 2 videos that can't play here",
+  ]);
+});
+
+test('stops keep the numbers that they have in the list', () => {
+  const place = { kind: 'place', place: { name: 'Belém', lat: 1, lng: 1 } };
+  const located = { kind: 'video', video: { lat: 2, lng: 3 } };
+  expect(tourStops([place, { kind: 'video', video: null }, located])).toEqual([
+    { id: '1', number: 3, lat: 2, lng: 3 },
   ]);
 });

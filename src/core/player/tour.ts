@@ -1,5 +1,6 @@
-import type { Entry, VideoEntry } from '@/core/entry';
+import { locationOf, type Entry, type VideoEntry } from '@/core/entry';
 import { countOf } from '@/core/format';
+import type { Stop } from '@/core/map/marks';
 
 import { obstacleOfEntry } from './obstacle';
 
@@ -41,4 +42,15 @@ export function describeSkipped(skipped: readonly TourVideo[]): string | null {
   return first.video
     ? `Skipped “${first.video.title}”, which can't play here`
     : 'Skipped a video that is unavailable';
+}
+
+/** The videos' stops, numbered as in their list. Each id is an index among the videos. */
+export function tourStops(entries: readonly TourEntry[]): Stop[] {
+  return entries
+    .map((entry, index) => ({ entry, number: index + 1 }))
+    .filter(({ entry }) => entry.kind === 'video')
+    .flatMap(({ entry, number }, index) => {
+      const location = locationOf(entry);
+      return location ? { ...location, id: String(index), number } : [];
+    });
 }
