@@ -81,7 +81,7 @@ export function Card(props: CardProps): ReactNode {
           {!!note && (
             <View style={styles.line}>
               <Icon of={StickyNote} size={14} color="accent" />
-              <Text variant="caption" numberOfLines={2} style={styles.shrinks}>
+              <Text variant="caption" numberOfLines={8} style={styles.shrinks}>
                 {note}
               </Text>
             </View>

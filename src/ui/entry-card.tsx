@@ -21,7 +21,7 @@ function describe(entry: Entry): { picture: ReactNode; detail: string; figure?: 
   if (entry.state === 'gone') {
     return { picture: <Thumbnail icon={VideoOff} />, detail: 'Removed or private' };
   }
-  if (entry.kind === 'video') return { picture: <Thumbnail />, detail: 'Details load when online' };
+  if (entry.kind === 'video') return { picture: <Thumbnail />, detail: 'Details not loaded yet' };
   const count = entry.playlist?.itemCount ?? null;
   return {
     picture: <Thumbnail url={entry.playlist?.thumbnailUrl} icon={ListVideo} />,

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 
 import { countByKind } from '@/core/count-by-kind';
+import { directionsUrl } from '@/core/directions';
 import { routeTo, stopsOf } from '@/core/entry';
+import type { NamedPlace } from '@/core/place';
 import type { TourEntry } from '@/core/player/tour';
 import { messageFor } from '@/core/refusal';
 import type { TrailDraft } from '@/core/trail-draft';
@@ -13,9 +15,11 @@ import { useEntries } from '@/hooks/use-entries';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useListSelection } from '@/hooks/use-list-selection';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { CardSkeletons } from '@/ui/card-skeletons';
 import { Dialog } from '@/ui/dialog';
 import { Notice } from '@/ui/notice';
+import { openOutside } from '@/ui/open-outside';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
@@ -37,15 +41,23 @@ export function TrailPreview({ trail }: { trail: TrailDraft }): ReactNode {
   );
   const stops = useMemo(() => stopsOf(items), [items]);
   const { selected, select, listProps } = useListSelection(items);
-  const [shownPlace, showPlace] = useState<{ name: string; stopId: string } | null>(null);
+  const [shownPlace, showPlace] = useState<(NamedPlace & { stopId: string }) | null>(null);
 
   if (tour.isPlaying && entries) {
     return <Tour title={trail.name} entries={items} onClose={tour.stop} />;
   }
 
+  if (!entries && !error) {
+    return (
+      <Screen title="Shared Trail">
+        <CardSkeletons />
+      </Screen>
+    );
+  }
+
   function open(item: TourEntry, index: number): void {
     // Going to the Map would close a Trail that has not been saved, so a place is shown here.
-    if (item.kind === 'place') showPlace({ name: item.place.name, stopId: String(index) });
+    if (item.kind === 'place') showPlace({ ...item.place, stopId: String(index) });
     else router.navigate(routeTo(item));
   }
 
@@ -66,7 +78,6 @@ export function TrailPreview({ trail }: { trail: TrailDraft }): ReactNode {
         keyExtractor={(_, index) => String(index)}
         windowSize={5}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={entries || error ? null : <CardSkeletons />}
         ListHeaderComponent={
           <MapHeader
             title={trail.name}
@@ -93,6 +104,13 @@ export function TrailPreview({ trail }: { trail: TrailDraft }): ReactNode {
         <Dialog title={shownPlace.name} onClose={() => showPlace(null)}>
           <MiniMap stops={stops} currentId={shownPlace.stopId} style={styles.map} />
           <Text color="quiet">Save a copy to see the videos filmed around each place.</Text>
+          <ButtonRow>
+            <Button
+              label="Directions"
+              onPress={() => openOutside(directionsUrl(shownPlace, Platform.OS))}
+            />
+            <SaveCopyButton trail={trail} />
+          </ButtonRow>
         </Dialog>
       )}
     </Screen>
