@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 
 import { expo } from './expo';
 
@@ -19,7 +20,8 @@ const modulesOf = (platform: string): string[] =>
   built(platform, '.map').flatMap((map) => JSON.parse(map.toString()).sources);
 
 beforeAll(() => {
-  expo(`export --source-maps --output-dir ${FOLDER}`);
+  // Left to itself, Metro uses one core of two.
+  expo(`export --source-maps --max-workers ${availableParallelism()} --output-dir ${FOLDER}`);
 }, 900_000);
 
 test.each(['ios', 'android', 'web'])(
