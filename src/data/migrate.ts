@@ -18,14 +18,13 @@ async function versionOf(query: Query): Promise<number> {
 }
 
 /** SQLite notices damage only in the pages that it reads, and would go on writing to the others. */
-async function requireIntact(query: Query): Promise<void> {
+export async function requireIntact(query: Query): Promise<void> {
   const [row] = await query<{ quick_check: string }>('SELECT * FROM pragma_quick_check LIMIT 1');
   if (row?.quick_check !== 'ok') throw new DamagedDatabaseError(row?.quick_check);
 }
 
-/** Brings a file up to date in one transaction. One that is damaged or too new is left untouched. */
+/** Brings a file up to date in one transaction. One that is too new is left untouched. */
 export async function migrate(db: Database, migrations: readonly Migration[]): Promise<void> {
-  await db.read(requireIntact);
   if ((await db.read(versionOf)) === migrations.length) return;
   await db.write(async (query) => {
     // Read again, since another tab may have got here first.

@@ -4,7 +4,7 @@ import { createDatabase, nameDamage, type Database } from './database';
 import { createLibrary, type Library } from './library/library';
 import { USER_MIGRATIONS } from './library/schema';
 import { createLocator, type Locator } from './locate';
-import { migrate } from './migrate';
+import { migrate, requireIntact } from './migrate';
 import { createSearchCache, type SearchCache } from './search/cache';
 import { createYouTubeClient, type YouTubeClient } from './youtube/client';
 
@@ -23,6 +23,7 @@ export async function openServices(ports: Ports): Promise<Services> {
   const { connectivity, now, newId } = ports;
 
   const db = createDatabase(await databases.openUser().catch(nameDamage));
+  await db.read(requireIntact);
   await migrate(db, USER_MIGRATIONS);
 
   const youtube = createYouTubeClient(access, connectivity, now);
