@@ -13,6 +13,8 @@ export type HeldVideos = Map<string, VideoSummary | null>;
 
 export interface CachedVideos {
   get: (videoIds: readonly string[]) => Promise<HeldVideos>;
+  /** Answers from memory, which holds the videos around the view, so no call waits for the disk. */
+  isAtHand: (videoId: string) => boolean;
   /** They can be read at once, and reach the disk in their turn. */
   put: (videos: HeldVideos) => void;
   forget: () => void;
@@ -27,6 +29,8 @@ interface Entry {
 export function createCachedVideos(file: CacheFile, now: Clock): CachedVideos {
   /** In order of last use. It also holds what a full disk wouldn't take. */
   const memory = new Map<string, Entry>();
+
+  const fresh = (entry: Entry): boolean => isFresh(entry.createdAt, LIFETIME_MS.response, now());
 
   function remember(entries: Entry[]): void {
     for (const entry of entries) {
@@ -57,8 +61,6 @@ export function createCachedVideos(file: CacheFile, now: Clock): CachedVideos {
 
   return {
     async get(videoIds) {
-      const fresh = (entry: Entry): boolean =>
-        isFresh(entry.createdAt, LIFETIME_MS.response, now());
       const atHand = videoIds.flatMap((videoId) => memory.get(videoId) ?? []).filter(fresh);
       const idsAtHand = new Set(atHand.map(({ videoId }) => videoId));
       const loaded = await load(videoIds.filter((videoId) => !idsAtHand.has(videoId)));
@@ -68,6 +70,11 @@ export function createCachedVideos(file: CacheFile, now: Clock): CachedVideos {
         .filter((entry) => entry !== undefined);
       remember(entries);
       return new Map(entries.map(({ videoId, video }) => [videoId, video]));
+    },
+
+    isAtHand(videoId) {
+      const entry = memory.get(videoId);
+      return entry !== undefined && fresh(entry);
     },
 
     put(videos) {

@@ -5,7 +5,8 @@ import {
   questionsToAsk,
   type Known,
 } from '@/core/search/known';
-import { panQuestion } from '@/core/search/question';
+import { panQuestion, type Question } from '@/core/search/question';
+import { keyOf } from '@/core/search/request';
 import type { Allowance } from '@/core/search/results';
 import type { Target } from '@/core/search/subject';
 import { failureOf, type YouTubeFailure } from '@/core/youtube-failure';
@@ -46,6 +47,12 @@ export function createInquirer(sources: Sources): (inquiry: Inquiry) => Promise<
       return failure;
     }
 
+    function search(question: Question): Promise<void>[] {
+      const request = { question, circle };
+      const isAnswered = answersOf(known).some(({ key }) => key === keyOf(request));
+      return isAnswered ? [] : [searcher.search(request)];
+    }
+
     async function searchIfUncovered(): Promise<YouTubeFailure | null> {
       const question = panQuestion(filters);
       if (!question || !view || !circle) return null;
@@ -53,16 +60,13 @@ export function createInquirer(sources: Sources): (inquiry: Inquiry) => Promise<
       if (coversView(known, view)) return null;
       if (failure) return failure;
       const pause = await cache.pause.get();
-      return pause ? pause.failure : waitFor(() => [searcher.search({ question, circle })]);
+      return pause ? pause.failure : waitFor(() => search(question));
     }
 
     const spend: Record<Allowance, () => Promise<YouTubeFailure | null>> = {
       nothing: async () => null,
       ifUncovered: searchIfUncovered,
-      everyTopic: () =>
-        waitFor(() =>
-          questionsToAsk(known).map((question) => searcher.search({ question, circle })),
-        ),
+      everyTopic: () => waitFor(() => questionsToAsk(known).flatMap(search)),
       // A page that came without its details is completed before another is asked for.
       nextPage: () =>
         waitFor(() =>

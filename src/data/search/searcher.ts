@@ -8,7 +8,7 @@ import { fetchSummaries, notingPause, type Sources } from './summaries';
 
 /** Fills the cache from YouTube. Whoever asked then reads the cache, so a late answer harms nothing. */
 export interface Searcher {
-  /** Sends nothing when the same request is fresh, or already on its way. */
+  /** Sends nothing when the same request is already on its way. */
   search: (request: SearchRequest) => Promise<void>;
   nextPage: (answer: KnownAnswer) => Promise<void>;
   /** The searches on their way that may turn out to cover this circle. */
@@ -29,7 +29,6 @@ export function createSearcher(sources: Sources): Searcher {
     const { items, nextPageToken } = await notingPause(sources, youtube.search(params));
     if (await cache.pause.get()) await cache.pause.set(null);
 
-    const held = await cache.details.get(items);
     cache.answers.put({
       key: keyOf(request),
       scope: scopeOf(request.question),
@@ -38,7 +37,7 @@ export function createSearcher(sources: Sources): Searcher {
       nextPageToken,
       createdAt: new Date(askedAt).toISOString(),
     });
-    const unknown = items.filter((id) => !held.has(id));
+    const unknown = items.filter((id) => !cache.details.isAtHand(id));
     await fetchSummaries(sources, unknown);
   }
 
@@ -50,10 +49,7 @@ export function createSearcher(sources: Sources): Searcher {
   }
 
   return {
-    search: (request) =>
-      once(request, async () => {
-        if (!(await cache.answers.get(keyOf(request)))) await fetchPage(request, null);
-      }),
+    search: (request) => once(request, () => fetchPage(request, null)),
     nextPage: (answer) => once(answer, () => fetchPage(answer, answer)),
     underWayNear: (near) =>
       [...underWay.values()]
