@@ -33,7 +33,8 @@ export function openMap(
       boxZoom: false,
       // The wheel scrolls the page that an embedded map is part of.
       scrollZoom: !embedded,
-      fadeDuration: 120,
+      // New pins would wait for the last fade to end, and each fade draws frame after frame.
+      fadeDuration: 0,
       attributionControl: false,
       trackResize: false,
     });
