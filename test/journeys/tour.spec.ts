@@ -62,9 +62,14 @@ test('Play Trail plays its videos in order, skips with a word, and ends', async 
 
   await test.step('each kind of Back returns to the list', async () => {
     const headerBack = () => button(page, 'Back').click();
+    const backAfterReload = async () => {
+      await page.reload();
+      await expect(shownText(page, '1 of 3')).toBeVisible();
+      await headerBack();
+    };
     await headerBack();
     await expect(page).not.toHaveURL(/tour/);
-    for (const goBack of [() => page.goBack(), () => page.reload().then(headerBack)]) {
+    for (const goBack of [() => page.goBack(), backAfterReload]) {
       await button(page, 'Play Trail').click();
       await expect(page).toHaveURL(/\?tour=1$/);
       await goBack();
