@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Replace from 'lucide-react-native/icons/replace';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countOf } from '@/core/format';
@@ -9,6 +9,7 @@ import { routes } from '@/core/routes';
 import { describeDistance } from '@/core/successors';
 import type { KnownVideo } from '@/data/library/videos';
 import { useServices } from '@/hooks/services';
+import { useOneAtATime } from '@/hooks/use-one-at-a-time';
 import { useVideoMarks } from '@/hooks/use-video-marks';
 import { Button } from '@/ui/button';
 import { SectionHeading } from '@/ui/section-heading';
@@ -41,14 +42,8 @@ function Offer({ ended, isSaved }: CurrentStreamsProps): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? successors : successors.slice(0, SHOWN_AT_FIRST);
   const marks = useVideoMarks(shown.map(({ video }) => video.videoId));
-  const isSwapping = useRef(false);
 
-  // One never seen live here may be a plain recording, which needs no word unless there is an offer.
-  if (!ended.wasLive && successors.length === 0) return null;
-
-  async function swapIn(liveId: string): Promise<void> {
-    if (isSwapping.current) return;
-    isSwapping.current = true;
+  const swapIn = useOneAtATime(async (liveId: string) => {
     try {
       const count = await trailItems.replaceVideo(ended.refId, liveId);
       if (count === 0) return showToast('Already in this Trail');
@@ -56,10 +51,11 @@ function Offer({ ended, isSaved }: CurrentStreamsProps): ReactNode {
       router.replace(routes.video(liveId));
     } catch (failure) {
       showWriteFailure(failure);
-    } finally {
-      isSwapping.current = false;
     }
-  }
+  });
+
+  // One never seen live here may be a plain recording, which needs no word unless there is an offer.
+  if (!ended.wasLive && successors.length === 0) return null;
 
   function status(): string {
     if (isLooking) return "Looking for its channel's current streams…";
