@@ -4,7 +4,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 
 import { titleOf, type Entry } from '@/core/entry';
-import { countOf, formatCoordinates } from '@/core/format';
+import { countOf, formatCoordinates, formatDuration } from '@/core/format';
 import type { VideoMarks } from '@/core/video';
 
 import { Card, type CardExtras } from './card';
@@ -31,11 +31,13 @@ function describe(entry: Entry): { picture: ReactNode; detail: string; figure?: 
 }
 
 interface EntryCardProps extends CardExtras, Partial<VideoMarks> {
-  entry: Entry;
+  entry: Entry & { startSec?: number | null };
 }
 
 /** A video, place or playlist, in whatever state YouTube's data about it is. */
-export function EntryCard({ entry, ...extras }: EntryCardProps): ReactNode {
+export function EntryCard({ entry, ...given }: EntryCardProps): ReactNode {
+  const start = entry.startSec ? `Starts at ${formatDuration(entry.startSec)}` : null;
+  const extras = { ...given, remark: given.remark ?? start };
   if (entry.kind === 'video' && entry.video) return <VideoCard {...extras} video={entry.video} />;
   return <Card {...extras} {...describe(entry)} title={titleOf(entry)} />;
 }

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import { messageFor } from '@/core/refusal';
@@ -6,6 +6,7 @@ import { messageFor } from '@/core/refusal';
 import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { Dialog } from './dialog';
+import { useOnce } from './press-guards';
 import { Text } from './text';
 import { TextField } from './text-field';
 import { WRITE_FAILED } from './toast';
@@ -26,20 +27,10 @@ export function usePrompt(options: PromptOptions): { form: ReactNode; requestClo
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const [isLeaving, setIsLeaving] = useState(false);
-  // Not state: the second tap of a double tap can come before the next render.
-  const isSubmitting = useRef(false);
-
-  async function submit(): Promise<void> {
-    if (isSubmitting.current) return;
-    isSubmitting.current = true;
-    try {
-      await onSubmit(text);
-      onClose();
-    } catch (failure) {
-      isSubmitting.current = false;
-      setError(messageFor(failure, WRITE_FAILED));
-    }
-  }
+  const submit = useOnce(
+    () => onSubmit(text).then(onClose),
+    (failure) => setError(messageFor(failure, WRITE_FAILED)),
+  );
 
   function edit(next: string): void {
     setText(next);

@@ -1,13 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { countOf } from '@/core/format';
 import type { Trail } from '@/core/trail';
 import { useTrails } from '@/hooks/use-trails';
 import { Dialog } from '@/ui/dialog';
 import { Icon } from '@/ui/icon';
+import { useOnce } from '@/ui/press-guards';
 import { usePrompt } from '@/ui/prompt';
 import { Row } from '@/ui/row';
 import { Thumbnail } from '@/ui/thumbnail';
@@ -31,19 +32,13 @@ export function TrailPicker(props: TrailPickerProps): ReactNode {
   const { title, tickedIds = [], exceptId, onPick, onCreate, onClose } = props;
   const trails = useTrails().data?.filter(({ id }) => id !== exceptId) ?? [];
   const [isNaming, setIsNaming] = useState(false);
-  const hasPicked = useRef(false);
   const naming = usePrompt({
     label: 'Trail name',
     submitLabel: 'Save',
     onSubmit: onCreate,
     onClose,
   });
-
-  function pick(trail: Trail): void {
-    if (hasPicked.current) return;
-    hasPicked.current = true;
-    void onPick(trail).catch(showWriteFailure).finally(onClose);
-  }
+  const pick = useOnce((trail: Trail) => onPick(trail).finally(onClose), showWriteFailure);
 
   if (isNaming) {
     return (

@@ -3,10 +3,10 @@ import type { LatLng } from '@/core/geo';
 import { unproject, type MapView } from '@/core/map/view';
 import { createSearchCache } from '@/data/search/cache';
 import { createExplorer, SETTLE_MS } from '@/data/search/explorer';
-import { createYouTubeClient } from '@/data/youtube/client';
 import type { Databases } from '@/ports/sql';
 
 import { createNodeDatabases } from '../../dev/node/sqlite';
+import { clientFor } from '../../dev/youtube/client';
 import { createYouTubeStandIn, type StandInOptions } from '../../dev/youtube/service';
 
 export const viewOf = (centre: LatLng, zoom = 11): MapView => ({
@@ -36,9 +36,10 @@ export function startExploring(options: Options) {
   const now = () => Date.now();
   const youtube = createYouTubeStandIn({ untidy: false, ...standIn });
   const device = { online: true };
-  const connectivity = { isOnline: () => device.online, subscribe: () => () => {} };
-  const access = { fetch: youtube.fetch, apiKey: appKey, headers: {} };
-  const client = createYouTubeClient(access, connectivity, now);
+  const client = clientFor(
+    { fetch: youtube.fetch, apiKey: appKey },
+    { isOnline: () => device.online },
+  );
   const cache = createSearchCache(databases, now);
   const explorer = createExplorer(
     { youtube: client, cache, now },

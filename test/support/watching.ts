@@ -4,9 +4,9 @@ import { createLibrary } from '@/data/library/library';
 import { USER_MIGRATIONS } from '@/data/library/schema';
 import { migrate } from '@/data/migrate';
 import { createSearchCache } from '@/data/search/cache';
-import { createYouTubeClient } from '@/data/youtube/client';
 
 import { createNodeDatabases } from '../../dev/node/sqlite';
+import { clientFor } from '../../dev/youtube/client';
 import type { VideoSpec } from '../../dev/youtube/listed-catalogue';
 import { createYouTubeStandIn } from '../../dev/youtube/service';
 
@@ -39,11 +39,7 @@ export async function openStores(videos: VideoSpec[]) {
   let ids = 0;
   const now = () => time;
   const standIn = createYouTubeStandIn({ videos, now, untidy: false });
-  const youtube = createYouTubeClient(
-    { fetch: standIn.fetch, apiKey: 'key', headers: {} },
-    { isOnline: () => true, subscribe: () => () => {} },
-    now,
-  );
+  const youtube = clientFor(standIn, { now });
   const databases = createNodeDatabases();
   const db = createDatabase(await databases.openUser());
   await migrate(db, USER_MIGRATIONS);

@@ -65,7 +65,9 @@ test('with no key, or no connection, it says which and sends nothing', async () 
   await expect(clientFor({ ...youtube, apiKey: null }).search({})).rejects.toThrow(
     'EXPO_PUBLIC_YOUTUBE_API_KEY',
   );
-  await expect(clientFor(youtube, false).search({})).rejects.toMatchObject({ failure: 'offline' });
+  await expect(clientFor(youtube, { isOnline: () => false }).search({})).rejects.toMatchObject({
+    failure: 'offline',
+  });
   expect(youtube.requests).toEqual([]);
 });
 

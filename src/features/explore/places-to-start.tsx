@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Building from 'lucide-react-native/icons/building';
 import Dices from 'lucide-react-native/icons/dices';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -10,14 +9,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { MapFocus } from '@/core/map-focus';
-import { focusOn } from '@/data/places/focus-on';
-import { useServices } from '@/hooks/services';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
-import { showToast } from '@/ui/toast';
 import { Touchable } from '@/ui/touchable';
+import { useSurprise } from '@/widgets/use-surprise';
 
 const PLACES = [
   { icon: TramFront, place: { name: 'Lisbon', lat: 38.7251, lng: -9.1498 } },
@@ -33,20 +30,9 @@ interface Props {
 }
 
 export function SurpriseButton({ onShow }: Props): ReactNode {
-  const { placeSearch } = useServices();
-  const surprise = useMutation({
-    mutationFn: placeSearch.surprise,
-    onSuccess: (suggestion) => onShow(focusOn(suggestion)),
-    onError: () => showToast('Place search unavailable'),
-  });
+  const { choose, isChoosing } = useSurprise(onShow);
   return (
-    <Button
-      label="Surprise me"
-      icon={Dices}
-      kind="primary"
-      busy={surprise.isPending}
-      onPress={surprise.mutate}
-    />
+    <Button label="Surprise me" icon={Dices} kind="primary" busy={isChoosing} onPress={choose} />
   );
 }
 

@@ -4,13 +4,14 @@ import Info from 'lucide-react-native/icons/info';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { MAX_KEYWORD_LENGTH } from '@/core/filters';
+import { MAX_KEYWORD_LENGTH, type FilterSettings } from '@/core/filters';
 import { useServices } from '@/hooks/services';
 import { useSettings } from '@/hooks/use-settings';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { goBack } from '@/ui/navigation';
 import { Notice } from '@/ui/notice';
+import { useOnce } from '@/ui/press-guards';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { space, themedStyles } from '@/ui/theme';
@@ -88,25 +89,26 @@ export function FiltersScreen(): ReactNode {
   const navigation = useNavigation();
   const { settings } = useServices();
   const form = useFilterForm(useSettings().filters);
-  const isApplying = useRef(false);
+  const isStored = useRef(false);
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
 
   // A link closes this screen from in front of it, and can't wait for an answer.
   usePreventRemove(form.isChanged, ({ data }) =>
-    isApplying.current || !navigation.isFocused()
+    isStored.current || !navigation.isFocused()
       ? navigation.dispatch(data.action)
       : setHeldExit(data.action),
   );
 
+  const store = useOnce(async (filters: FilterSettings) => {
+    await settings.update({ filters });
+    isStored.current = true;
+    goBack();
+  }, showWriteFailure);
+
   function apply(): void {
     const filters = form.submit();
-    if (!filters) return showToast('Check the dates under Uploaded.');
-    if (isApplying.current) return;
-    isApplying.current = true;
-    settings.update({ filters }).then(goBack, (error) => {
-      isApplying.current = false;
-      showWriteFailure(error);
-    });
+    if (filters) store(filters);
+    else showToast('Check the dates under Uploaded.');
   }
 
   return (

@@ -6,7 +6,7 @@ import { messageFor } from '@/core/refusal';
 import type { Trail } from '@/core/trail';
 import { restore, type RestoreOutcome } from '@/data/library/backup';
 import { useServices } from '@/hooks/services';
-import { useOneAtATime } from '@/hooks/use-one-at-a-time';
+import { useOneAtATime } from '@/ui/press-guards';
 import { showToast, showWriteFailure } from '@/ui/toast';
 
 type Stage =

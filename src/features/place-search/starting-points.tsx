@@ -1,36 +1,29 @@
-import { useMutation } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
 import Dices from 'lucide-react-native/icons/dices';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
 
 import { formatCoordinates } from '@/core/format';
-import { useServices } from '@/hooks/services';
 import { useRecent } from '@/hooks/use-recent';
 import { EmptyState } from '@/ui/empty-state';
+import { goToMap } from '@/ui/navigation';
 import { SectionHeading } from '@/ui/section-heading';
-import { showToast } from '@/ui/toast';
+import { useSurprise } from '@/widgets/use-surprise';
 
 import { ChoiceRow } from './choice-row';
-import { leaveFor, leaveForSuggestion } from './leave-for';
+import { leaveFor } from './leave-for';
 
 const MAX_RECENT_PLACES = 8;
 
 function SurpriseRow(): ReactNode {
-  const surprise = useMutation({ mutationFn: useServices().placeSearch.surprise });
+  const { choose, isChoosing } = useSurprise(goToMap);
   return (
     <ChoiceRow
       icon={Dices}
       title="Surprise me"
-      detail={surprise.isPending ? 'Choosing…' : 'Go somewhere worth seeing'}
+      detail={isChoosing ? 'Choosing…' : 'Go somewhere worth seeing'}
       accented
-      onPress={() =>
-        // Given to the call, these don't run once the user has left the screen.
-        surprise.mutate(undefined, {
-          onSuccess: leaveForSuggestion,
-          onError: () => showToast('Place search unavailable'),
-        })
-      }
+      onPress={choose}
     />
   );
 }

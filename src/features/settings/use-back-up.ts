@@ -3,7 +3,7 @@ import { countOf } from '@/core/format';
 import { messageFor } from '@/core/refusal';
 import { backUp } from '@/data/library/backup';
 import { useServices } from '@/hooks/services';
-import { useOneAtATime } from '@/hooks/use-one-at-a-time';
+import { useOneAtATime } from '@/ui/press-guards';
 import { showToast } from '@/ui/toast';
 
 /** Hands one file with everything in it to the share sheet, or downloads it. */

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDuration } from '@/core/format';
 import type { TourEntry } from '@/core/player/tour';
 import type { CardExtras } from '@/ui/card';
 import { EntryCard } from '@/ui/entry-card';
@@ -11,10 +10,9 @@ import { space, themedStyles } from '@/ui/theme';
 /** The note stands whole under its card, since a preview has no editor in which to read the rest. */
 export function PreviewItem({ item, ...extras }: CardExtras & { item: TourEntry }): ReactNode {
   const styles = useStyles();
-  const remark = item.startSec ? `Starts at ${formatDuration(item.startSec)}` : null;
   return (
     <>
-      <EntryCard {...extras} entry={item} remark={remark} />
+      <EntryCard {...extras} entry={item} />
       {!!item.note && (
         <View style={styles.note}>
           <Text selectable>{item.note}</Text>

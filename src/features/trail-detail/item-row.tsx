@@ -7,7 +7,6 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { titleOf } from '@/core/entry';
-import { formatDuration } from '@/core/format';
 import type { TrailItem } from '@/core/trail';
 import { EntryCard } from '@/ui/entry-card';
 import { Icon } from '@/ui/icon';
@@ -49,11 +48,6 @@ function RemoveBackdrop(): ReactNode {
 
 const renderBackdrop = (): ReactNode => <RemoveBackdrop />;
 
-function remarkOn(item: TrailItem): string | null {
-  if (item.kind === 'video' && item.state === 'ended') return 'Stream ended';
-  return item.startSec ? `Starts at ${formatDuration(item.startSec)}` : null;
-}
-
 interface ItemRowProps {
   item: TrailItem;
   number: number;
@@ -89,7 +83,7 @@ export const ItemRow = memo(function ItemRow({ item, onMenu, onRemove, ...card }
         {...card}
         entry={item}
         note={item.note}
-        remark={remarkOn(item)}
+        remark={item.kind === 'video' && item.state === 'ended' ? 'Stream ended' : null}
         onPress={() => isSwiping.current || openEntry(item)}
         trailing={
           <View>

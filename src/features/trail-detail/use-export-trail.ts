@@ -2,7 +2,7 @@ import { countByKind } from '@/core/count-by-kind';
 import { placesFile, type ExportFormat } from '@/core/files/export-places';
 import type { TrailDraft } from '@/core/trail-draft';
 import { useServices } from '@/hooks/services';
-import { useOneAtATime } from '@/hooks/use-one-at-a-time';
+import { useOneAtATime } from '@/ui/press-guards';
 import { showToast } from '@/ui/toast';
 
 /** Hands a Trail's places to the share sheet, or downloads them, and says what stayed behind. */
