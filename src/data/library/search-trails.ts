@@ -31,12 +31,20 @@ function spellingsOf(letter: string): string {
   return spellings.get(fold(letter)) ?? letter;
 }
 
-/** SQLite folds only ASCII, so each letter of a word becomes the set of its spellings. */
+/** A set that holds those and others, and is short: `AaÀÁ…ặ` gives `AaÀ-ặ`. */
+function rangeOf(letter: string): string {
+  return spellingsOf(letter).replace(/([^A-Za-z]).+(.)/u, '$1-$2');
+}
+
+/**
+ * SQLite folds only ASCII, so each letter of a word becomes the set of its spellings. It reads a set
+ * through at every character of every title, so a pattern of ranges first rules most titles out.
+ */
 function toGlobs(typed: string): string[] {
   const words = typed.normalize('NFKC').match(/[\p{L}\p{M}\p{N}]+|\p{So}/gu) ?? [];
-  const letters = (word: string): string =>
-    word.replace(/\p{Lu}|\p{Ll}/gu, (letter) => `[${spellingsOf(letter)}]`);
-  return words.map((word) => `*${letters(word)}*`);
+  return [rangeOf, spellingsOf].flatMap((setOf) =>
+    words.map((word) => `*${word.replace(/\p{Lu}|\p{Ll}/gu, (letter) => `[${setOf(letter)}]`)}*`),
+  );
 }
 
 export interface TrailMatches {
