@@ -35,7 +35,7 @@ test('following three live cams, one of which restarts', async ({ app, page, you
   await button(page, 'Swap in Cascais marina').click();
   await expect(toast(page, 'Already in this Trail')).toBeVisible();
   await button(page, 'Swap in Guincho beach').click();
-  await expect(toast(page, 'Swapped into your Trail')).toBeVisible();
+  await expect(button(toast(page, 'Swapped into your Trail'), 'Undo')).toBeVisible();
   await expectPlaying(app, { videoId: restarted });
   await expect(shownText(page, 'LIVE')).toBeVisible();
 

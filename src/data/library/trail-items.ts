@@ -32,10 +32,14 @@ export interface TrailItemStore {
   setStart: (itemId: string, startSec: number | null) => Promise<number | null>;
   /**
    * Swaps a new stream in for one that has ended, keeping its position and note, in every Trail that
-   * doesn't hold the new one already. Gives the number of Trails changed.
+   * doesn't hold the new one already. Gives what `restoreVideo` needs to undo it.
    */
-  replaceVideo: (endedId: string, liveId: string) => Promise<number>;
+  replaceVideo: (endedId: string, liveId: string) => Promise<ItemRow[]>;
+  restoreVideo: (replaced: readonly ItemRow[]) => Promise<void>;
 }
+
+const rowsOfVideo = (query: Query, videoId: string): Promise<ItemRow[]> =>
+  query("SELECT * FROM TrailItem WHERE kind = 'video' AND refId = ?", [videoId]);
 
 export function createTrailItemStore({ db, now, newId }: LibraryDependencies): TrailItemStore {
   const touch = (query: Query, trailId: string): Promise<void> =>
@@ -47,6 +51,16 @@ export function createTrailItemStore({ db, now, newId }: LibraryDependencies): T
       await touch(query, row.trailId);
       return work(query, row);
     });
+  }
+
+  async function setVideo(
+    query: Query,
+    row: ItemRow,
+    { refId, startSec }: Pick<ItemRow, 'refId' | 'startSec'>,
+  ): Promise<void> {
+    await touch(query, row.trailId);
+    await deleteRow(query, row);
+    await insertRow(query, row.trailId, { ...row, refId, startSec }, row.position);
   }
 
   return {
@@ -70,8 +84,7 @@ export function createTrailItemStore({ db, now, newId }: LibraryDependencies): T
 
     removeVideo: (videoId) =>
       db.write(async (query) => {
-        const sql = "SELECT * FROM TrailItem WHERE kind = 'video' AND refId = ?";
-        const rows = await query<ItemRow>(sql, [videoId]);
+        const rows = await rowsOfVideo(query, videoId);
         for (const row of rows) {
           await touch(query, row.trailId);
           await deleteRow(query, row);
@@ -123,13 +136,16 @@ export function createTrailItemStore({ db, now, newId }: LibraryDependencies): T
 
     replaceVideo: (endedId, liveId) =>
       db.write(async (query) => {
-        const swapped = await query<{ trailId: string }>(
-          `UPDATE OR IGNORE TrailItem SET refId = ?, startSec = NULL
-           WHERE kind = 'video' AND refId = ? RETURNING trailId`,
-          [liveId, endedId],
-        );
-        for (const { trailId } of swapped) await touch(query, trailId);
-        return swapped.length;
+        const holders = (await rowsOfVideo(query, liveId)).map(({ trailId }) => trailId);
+        const ended = await rowsOfVideo(query, endedId);
+        const replaced = ended.filter(({ trailId }) => !holders.includes(trailId));
+        for (const row of replaced) await setVideo(query, row, { refId: liveId, startSec: null });
+        return replaced;
+      }),
+
+    restoreVideo: (replaced) =>
+      db.write(async (query) => {
+        for (const row of replaced) await setVideo(query, await requireItem(query, row.id), row);
       }),
   };
 }

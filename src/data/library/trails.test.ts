@@ -46,6 +46,25 @@ test('an item moves to a new Trail with its note, or stays where it was', async 
   ]);
 });
 
+test('a swap leaves alone a Trail that holds the new stream, and can be undone', async () => {
+  const { trails, trailItems } = await openStores([]);
+  const cam = { ...video('ended'), startSec: 30, note: 'Dawn' };
+  const ids = await trails.createAll([
+    { name: 'One', items: [cam, video('a')] },
+    { name: 'Both', items: [cam, video('live')] },
+  ]);
+  const read = () => Promise.all(ids.map(async ({ id }) => (await trails.get(id))!.items));
+  const before = await read();
+
+  const replaced = await trailItems.replaceVideo('ended', 'live');
+  expect(await read()).toMatchObject([
+    [{ refId: 'live', startSec: null, note: 'Dawn' }, { refId: 'a' }],
+    before[1],
+  ]);
+  await trailItems.restoreVideo(replaced);
+  expect(await read()).toEqual(before);
+});
+
 test('the cover, the line on the map and the marks follow from the items', async () => {
   const { trails, recent, upkeep, db } = await openStores([
     { id: 'bare', hasThumbnails: false },

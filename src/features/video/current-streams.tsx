@@ -15,7 +15,7 @@ import { useOneAtATime } from '@/ui/press-guards';
 import { SectionHeading } from '@/ui/section-heading';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
-import { showToast, showWriteFailure } from '@/ui/toast';
+import { offerUndo, showToast, showWriteFailure } from '@/ui/toast';
 import { VideoCard } from '@/ui/video-card';
 
 import { useSuccessors } from './use-successors';
@@ -45,9 +45,12 @@ function Offer({ ended, isSaved }: CurrentStreamsProps): ReactNode {
 
   const swapIn = useOneAtATime(async (liveId: string) => {
     try {
-      const count = await trailItems.replaceVideo(ended.refId, liveId);
+      const replaced = await trailItems.replaceVideo(ended.refId, liveId);
+      const count = replaced.length;
       if (count === 0) return showToast('Already in this Trail');
-      showToast(`Swapped into ${count === 1 ? 'your Trail' : countOf(count, 'Trail')}`);
+      offerUndo(`Swapped into ${count === 1 ? 'your Trail' : countOf(count, 'Trail')}`, () =>
+        trailItems.restoreVideo(replaced),
+      );
       router.replace(routes.video(liveId));
     } catch (failure) {
       showWriteFailure(failure);
