@@ -10,7 +10,7 @@ type Stores = Pick<Library, 'videos' | 'playlists'>;
 export async function resolveEntries(
   { videos, playlists }: Stores,
   drafts: readonly ItemDraft[],
-  how: keyof Library['videos'],
+  how: 'known' | 'summaries' | 'refresh',
 ): Promise<Entry[]> {
   const idsOf = (kind: ItemDraft['kind']): string[] =>
     drafts.filter((draft) => draft.kind === kind).map(refIdOf);

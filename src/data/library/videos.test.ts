@@ -34,6 +34,16 @@ test('a video from the search cache is known at once, without a description', as
   ]);
 });
 
+test('a copy of a previewed Trail has its titles without another call', async () => {
+  const { videos, trails, takeCalls } = await openStores([{ id: 'tram', title: 'Tram 28' }]);
+  await videos.summaries(['tram']);
+  takeCalls();
+  const { id } = await trails.create({ name: 'Copy', items: [{ kind: 'video', videoId: 'tram' }] });
+  await videos.keepCached(['tram']);
+  expect(await trails.get(id)).toMatchObject({ items: [{ video: { title: 'Tram 28' } }] });
+  expect(takeCalls()).toEqual([]);
+});
+
 test('a stream is checked again after ten minutes, and is then no longer live', async () => {
   const { videos, standIn, pass } = await withViewed();
   standIn.endStream('cam');

@@ -36,6 +36,8 @@ export interface VideoStore {
    * With `doubtedAt`, whatever was fetched by then counts as stale.
    */
   refresh: (videoIds: readonly string[], doubtedAt?: number) => Promise<KnownVideo[]>;
+  /** Gives videos that were just saved the titles that the cache has. Never a call, or a failure. */
+  keepCached: (videoIds: readonly string[]) => Promise<void>;
 }
 
 export type VideoStoreDependencies = LibraryDependencies & Sources;
@@ -102,6 +104,12 @@ export function createVideoStore(dependencies: VideoStoreDependencies): VideoSto
       );
       return videoIds.map((id) => toKnown(id, rows.get(id)));
     },
+
+    keepCached: (videoIds) =>
+      readLocal(videoIds).then(
+        ([, fromCache]) => keep(fromCache),
+        () => undefined,
+      ),
 
     async refresh(videoIds, doubtedAt) {
       const [rows, fromCache] = await readLocal(videoIds);

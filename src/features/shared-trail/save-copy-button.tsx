@@ -3,6 +3,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useState, type ReactNode } from 'react';
 
 import { routes } from '@/core/routes';
+import { refIdOf } from '@/core/trail';
 import type { TrailDraft } from '@/core/trail-draft';
 import { keepForOffline } from '@/data/library/resolve-entries';
 import { useServices } from '@/hooks/services';
@@ -19,6 +20,9 @@ export function SaveCopyButton({ trail }: { trail: TrailDraft }): ReactNode {
     async () => {
       setIsSaving(true);
       const copy = await services.trails.create(trail);
+      await services.videos.keepCached(
+        trail.items.filter(({ kind }) => kind === 'video').map(refIdOf),
+      );
       keepForOffline(services, trail.items);
       showToast('Saved to your Trails');
       router.replace(routes.trail(copy.id));
