@@ -28,12 +28,12 @@ function Refusing({ code, onEvent }: { code: number } & Pick<PlayerProps, 'onEve
   return null;
 }
 
-function Playing({ ref, video, startSec, onEvent }: PlayerProps & { video: Video }): ReactNode {
+function Playing({ ref, video, ...props }: PlayerProps & { video: Video }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const isLive = video.broadcast === 'live';
   const lengthSec = isLive ? Infinity : lengthInSeconds(video);
-  const { seconds, isPlaying, seekTo, pause } = usePlayback(startSec, lengthSec, onEvent);
+  const { seconds, isPlaying, seekTo, pause } = usePlayback(props, lengthSec);
   const picture = useMemo(() => thumbnailDataUri(video.id), [video.id]);
   useImperativeHandle(ref, () => ({ seekTo }));
 

@@ -10,12 +10,11 @@ interface Playback extends PlayerHandle {
 
 /** A clock that runs as a video would, and reports what a player does. */
 export function usePlayback(
-  startSec: number,
+  { startSec, autoplay, onEvent }: PlayerProps,
   lengthSec: number,
-  onEvent: PlayerProps['onEvent'],
 ): Playback {
   const [seconds, setSeconds] = useState(Math.min(startSec, lengthSec));
-  const [isPlaying, setIsPlaying] = useState(true);
+  const [isPlaying, setIsPlaying] = useState(autoplay);
 
   function seekTo(wanted: number): void {
     const next = Math.min(Math.floor(wanted), lengthSec);
@@ -31,7 +30,9 @@ export function usePlayback(
   }, []);
 
   const tick = useEffectEvent(() => seekTo(seconds + 1));
+  const reportState = useEffectEvent(() => onEvent({ type: isPlaying ? 'playing' : 'paused' }));
   useEffect(() => {
+    reportState();
     if (!isPlaying) return;
     const timer = setInterval(() => tick(), 1000);
     return () => clearInterval(timer);

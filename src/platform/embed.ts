@@ -9,13 +9,14 @@ export const TIME_POLL_MS = 500;
 export type EmbedMessage =
   { name: 'ready' | 'failed' } | { name: 'state' | 'error' | 'time'; value: number };
 
-type Playback = Pick<PlayerProps, 'videoId' | 'startSec' | 'madeForKids'>;
+type Playback = Pick<PlayerProps, 'videoId' | 'startSec' | 'autoplay' | 'madeForKids'>;
 
 /** The address of YouTube's player, for a page at `origin`. */
-export function embedUrl({ videoId, startSec, madeForKids }: Playback, origin: string): string {
+export function embedUrl(playback: Playback, origin: string): string {
+  const { videoId, startSec, autoplay, madeForKids } = playback;
   const host = madeForKids ? 'www.youtube-nocookie.com' : 'www.youtube.com';
   const options = new URLSearchParams({
-    autoplay: '1',
+    autoplay: autoplay ? '1' : '0',
     playsinline: '1',
     rel: '0',
     enablejsapi: '1',

@@ -7,6 +7,7 @@ import type { EmbedMessage } from './embed';
 
 const ENDED = 0;
 const PLAYING = 1;
+const PAUSED = 2;
 
 /** A frame that fails to load says nothing at all. */
 const LOAD_TIMEOUT_MS = 20_000;
@@ -36,8 +37,11 @@ function watchEmbed({ onEvent, pause }: Handlers): Watch {
 
   function onState(state: number): void {
     if (state === ENDED) onEvent({ type: 'ended' });
+    // A pause in the background is the app's, not the user's.
+    if (state === PAUSED && AppState.currentState !== 'background') onEvent({ type: 'paused' });
     if (state !== PLAYING) return;
     hasPlayed = true;
+    onEvent({ type: 'playing' });
     pauseInBackground(AppState.currentState);
   }
 

@@ -8,7 +8,7 @@ export interface PlayerHandle {
 export type PlayerEvent =
   | { type: 'ready' }
   | { type: 'time'; seconds: number }
-  | { type: 'ended' }
+  | { type: 'playing' | 'paused' | 'ended' }
   /** YouTube's own error code, or null when the player itself did not load. */
   | { type: 'error'; code: number | null };
 
@@ -16,10 +16,12 @@ export interface PlayerProps {
   ref?: Ref<PlayerHandle>;
   videoId: string;
   startSec: number;
+  /** Without it, the player waits at its start for the user. */
+  autoplay: boolean;
   /** Turns tracking off. */
   madeForKids: boolean;
   onEvent: (event: PlayerEvent) => void;
 }
 
-/** Fills its parent, and starts playing when mounted. */
+/** Fills its parent. */
 export type Player = ComponentType<PlayerProps>;

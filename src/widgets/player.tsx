@@ -33,7 +33,8 @@ interface VideoPlayerProps {
 
 /**
  * One video in YouTube's player, or the reason why not, inside a `PlayerScreen`. Out of sight the
- * player is unmounted, which is the one sure way to stop it, and it comes back at the same second.
+ * player is unmounted, which is the one sure way to stop it, and it comes back as it was left:
+ * at the same second, and paused if it was.
  */
 export function VideoPlayer(props: VideoPlayerProps): ReactNode {
   const { ref, entry, isLookingUp, startSec, onStarted, onEnded, onError } = props;
@@ -48,11 +49,13 @@ export function VideoPlayer(props: VideoPlayerProps): ReactNode {
 
   // Not state: time passes every second, and nothing on screen shows it.
   const second = useRef(startSec ?? 0);
+  const isPaused = useRef(false);
   const hasStarted = useRef(false);
   const embed = useRef<EmbedHandle>(null);
   const currentSecond = (): number => (video?.isLive ? 0 : second.current);
 
   function reload(): void {
+    isPaused.current = false;
     setFailure(null);
     setAttempt((count) => count + 1);
   }
@@ -71,6 +74,8 @@ export function VideoPlayer(props: VideoPlayerProps): ReactNode {
       if (!hasStarted.current) onStarted?.();
       hasStarted.current = true;
     }
+    if (event.type === 'playing') isPaused.current = false;
+    if (event.type === 'paused') isPaused.current = true;
     if (event.type === 'ended') onEnded?.();
     if (event.type === 'error') {
       const cause = obstacleOfError(event.code);
@@ -103,7 +108,7 @@ export function VideoPlayer(props: VideoPlayerProps): ReactNode {
       ref={embed}
       videoId={videoId}
       madeForKids={madeForKids}
-      readStart={currentSecond}
+      readStart={() => ({ startSec: currentSecond(), autoplay: !isPaused.current })}
       onEvent={onEvent}
     />
   );
@@ -114,15 +119,17 @@ interface EmbedHandle {
   trySeek: (seconds: number) => boolean;
 }
 
-interface EmbedProps extends Omit<PlayerProps, 'ref' | 'startSec'> {
+type Start = Pick<PlayerProps, 'startSec' | 'autoplay'>;
+
+interface EmbedProps extends Omit<PlayerProps, 'ref' | keyof Start> {
   ref: Ref<EmbedHandle>;
-  readStart: () => number;
+  readStart: () => Start;
 }
 
 /** One load of the player. Its start is read once, since a new start would load it again. */
 function Embed({ ref, readStart, onEvent, ...playback }: EmbedProps): ReactNode {
   const { Player } = useServices();
-  const [startSec] = useState(readStart);
+  const [start] = useState(readStart);
   const player = useRef<PlayerHandle>(null);
   const isReady = useRef(false);
 
@@ -138,5 +145,5 @@ function Embed({ ref, readStart, onEvent, ...playback }: EmbedProps): ReactNode 
     onEvent(event);
   }
 
-  return <Player {...playback} ref={player} startSec={startSec} onEvent={receive} />;
+  return <Player {...playback} {...start} ref={player} onEvent={receive} />;
 }

@@ -56,6 +56,22 @@ test('stops in the background or under a tour, and resumes from the same second'
   expect(await phone.player.state()).toMatchObject({ videoId: 'walk', seconds: 50 });
 });
 
+test('a paused video is still paused on return, until it is played again', async () => {
+  const phone = await openWalk();
+  await phone.player.playTo(42);
+  await phone.player.pause();
+  await press('Channel on map');
+  await expectNoPlayer();
+  await goBack();
+  expect(await phone.player.state()).toMatchObject({ seconds: 42, playing: false });
+
+  await phone.player.playTo(50);
+  await phone.setAppState('background');
+  await expectNoPlayer();
+  await phone.setAppState('active');
+  expect(await phone.player.state()).toMatchObject({ seconds: 50, playing: true });
+});
+
 test('a link to the open video moves to its time, each time that it is opened', async () => {
   const phone = await openWalk();
   for (const playedTo of [10, 120]) {

@@ -56,13 +56,14 @@ function loadPage(view: View) {
     state,
     start() {
       events.onReady({ target });
-      setState(1);
+      if (url.searchParams.get('autoplay') === '1') setState(1);
     },
     playTo(seconds: number) {
       state.seconds = seconds;
       setState(1);
       tick();
     },
+    pause: () => setState(2),
     end: () => setState(0),
     fail: (data: number) => events.onError({ data }),
   };
@@ -94,6 +95,7 @@ export function driveWebViewPlayer() {
   return {
     state: () => onPage(),
     playTo: (seconds: number) => onPage((page) => page.playTo(seconds)),
+    pause: () => onPage((page) => page.pause()),
     end: () => onPage((page) => page.end()),
     fail: (code: number) => onPage((page) => page.fail(code)),
   };
