@@ -19,14 +19,16 @@ import { YouTubeCredit } from '@/ui/youtube-credit';
 interface NowPlayingProps {
   stop: TourVideo | undefined;
   skipped: readonly TourVideo[];
+  /** A word on the places and playlists before it. */
+  passed: string | null;
 }
 
-export function NowPlaying({ stop, skipped }: NowPlayingProps): ReactNode {
+export function NowPlaying({ stop, skipped, passed }: NowPlayingProps): ReactNode {
   const styles = useStyles();
-  const skips = describeSkipped(skipped);
+  const skips = [describeSkipped(skipped), passed].filter(Boolean).join('. ');
   return (
     <View style={styles.caption}>
-      {skips && <Notice icon={SkipForward} message={skips} />}
+      {!!skips && <Notice icon={SkipForward} message={skips} />}
       {stop?.state === 'ended' && (
         <Notice icon={Radio} message="This stream has ended, so this is its recording." />
       )}

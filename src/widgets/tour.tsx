@@ -3,7 +3,7 @@ import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { tourPosition, tourStops, type TourEntry } from '@/core/player/tour';
+import { describePassed, tourPosition, tourStops, type TourEntry } from '@/core/player/tour';
 
 import { MiniMap } from './mini-map';
 import { PlayerScreen } from './player-screen';
@@ -35,7 +35,7 @@ export function useTour(): { isPlaying: boolean; start: () => void; stop: () => 
 
 interface TourProps {
   title: string;
-  /** Its places and playlists are passed over. */
+  /** Its places and playlists are passed over, with a word. */
   entries: readonly TourEntry[];
   onClose: () => void;
   hasMore?: boolean;
@@ -80,13 +80,14 @@ export function Tour({ title, entries, onClose, hasMore, onNeedMore }: TourProps
     />
   );
 
+  const passed = describePassed(entries, { previous, current });
   const reached = current === null ? videos.length : current + 1;
   return (
     <PlayerScreen
       title={title}
       onBack={onClose}
       player={player}
-      caption={<NowPlaying stop={playing} skipped={skipped} />}
+      caption={<NowPlaying stop={playing} skipped={skipped} passed={passed} />}
     >
       {(caption) => {
         // Between stops the map keeps one size, however many words each has.

@@ -1,5 +1,5 @@
 import { videoSummary } from '../../../test/support/watching';
-import { describeSkipped, tourPosition, tourStops, type TourVideo } from './tour';
+import { describePassed, describeSkipped, tourPosition, tourStops, type TourVideo } from './tour';
 
 const entry = (...args: Parameters<typeof videoSummary>): TourVideo => ({
   kind: 'video',
@@ -55,6 +55,21 @@ test('says what was skipped', () => {
     'Skipped a video that is unavailable',
     "Skipped “Concert”, which can't play here",
     "Skipped 2 videos that can't play here",
+  ]);
+});
+
+test('says which places and playlists lay on the way to each video, and to the end', () => {
+  const place = { kind: 'place', place: { name: 'Belém' } };
+  const playlist = { kind: 'playlist', playlist: { title: 'On foot' } };
+  const entries = [place, entry('a'), entry('b'), place, gone, playlist, entry('c'), playlist];
+  const itsVideos = entries.filter(({ kind }) => kind === 'video');
+  const passedAt = (target: number) =>
+    describePassed(entries, tourPosition(itsVideos, target, none));
+  expect([0, 1, 2, 4].map(passedAt)).toEqual([
+    'Passed the place “Belém” on the way',
+    null,
+    'Passed 1 place and 1 playlist on the way',
+    'Passed the playlist “On foot” on the way',
   ]);
 });
 

@@ -1,4 +1,5 @@
-import { locationOf, type Entry, type VideoEntry } from '@/core/entry';
+import { countByKind } from '@/core/count-by-kind';
+import { locationOf, titleOf, type Entry, type VideoEntry } from '@/core/entry';
 import { countOf } from '@/core/format';
 import type { Stop } from '@/core/map/marks';
 
@@ -42,6 +43,20 @@ export function describeSkipped(skipped: readonly TourVideo[]): string | null {
   return first.video
     ? `Skipped “${first.video.title}”, which can't play here`
     : 'Skipped a video that is unavailable';
+}
+
+/** A word on the places and playlists that lie between the last video and this one. */
+export function describePassed(
+  entries: readonly TourEntry[],
+  { previous, current }: Pick<TourPosition, 'previous' | 'current'>,
+): string | null {
+  const videoRows = entries.flatMap(({ kind }, row) => (kind === 'video' ? row : []));
+  const [from, to] = [previous, current].map((at) => (at === null ? undefined : videoRows[at]));
+  const passed = entries.slice(from, to).filter(({ kind }) => kind !== 'video');
+  const [first] = passed;
+  if (!first) return null;
+  const what = passed.length > 1 ? countByKind(passed) : `the ${first.kind} “${titleOf(first)}”`;
+  return `Passed ${what} on the way`;
 }
 
 /** The videos' stops, numbered as in their list. Each id is an index among the videos. */
