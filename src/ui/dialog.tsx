@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -42,8 +42,12 @@ export function Dialog({
     marginTop: clear.top,
     marginLeft: clear.left,
     paddingTop: clear.top ? 0 : insets.top + space.lg,
-  }; // Only beside the player does it reach the screen's side, where a turned phone has its notch.
+  };
+  // Only beside the player does it reach the screen's side, where a turned phone has its notch.
   const safeArea = { paddingBottom: insets.bottom, paddingRight: clear.left ? insets.right : 0 };
+  // Never given back, or the rows would move under a finger when the toast goes.
+  const [toastRoom, setToastRoom] = useState(0);
+  const belowToast = { marginTop: toastRoom, marginBottom: isWide ? toastRoom : 0 };
 
   return (
     <Modal
@@ -69,7 +73,7 @@ export function Dialog({
           />
           <View
             onAccessibilityEscape={onClose}
-            style={[styles.sheet, isWide && styles.panel, safeArea]}
+            style={[styles.sheet, isWide && styles.panel, safeArea, belowToast]}
           >
             <View style={styles.header}>
               <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
@@ -88,7 +92,10 @@ export function Dialog({
           </View>
           {/* Inside the scrim, clear of the player. At its top, clear of the buttons. */}
           <View style={[styles.toasts, { top: room.paddingTop }]}>
-            <ToastHost position="top" />
+            <ToastHost
+              position="top"
+              onRoomNeeded={(height) => setToastRoom(Math.max(toastRoom, height))}
+            />
           </View>
         </View>
       </KeyboardAvoidingView>

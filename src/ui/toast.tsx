@@ -2,11 +2,7 @@ import { useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, {
-  type ToastConfig,
-  type ToastConfigParams,
-  type ToastPosition,
-} from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastPosition } from 'react-native-toast-message';
 
 import { messageFor } from '@/core/refusal';
 import { createSignal, type Unsubscribe } from '@/core/signal';
@@ -22,6 +18,7 @@ interface ToastContent {
 
 const VISIBLE_MS = { plain: 4000, withAction: 8000 };
 const ABOVE_TAB_BAR = 72;
+const TOP_MARGIN = space.sm;
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 /** Kept so that a toast can pass from host to host, and wait for one at launch. */
@@ -71,13 +68,25 @@ export function offerUndo(message: string, undo: () => Promise<unknown>): void {
   showToast(message, { label: 'Undo', onPress: () => void undo().catch(showWriteFailure) });
 }
 
-function ToastCard({ isVisible, hide, props }: ToastConfigParams<ToastContent>): ReactNode {
+interface ToastHostProps {
+  position?: ToastPosition;
+  /** Hears how much room each toast takes from the top, its margins included. */
+  onRoomNeeded?: (height: number) => void;
+}
+
+type ToastCardProps = ToastConfigParams<ToastContent> & Pick<ToastHostProps, 'onRoomNeeded'>;
+
+function ToastCard({ isVisible, hide, props, onRoomNeeded }: ToastCardProps): ReactNode {
   const styles = useStyles();
   const { message, action } = props;
   if (!isVisible) return null;
   return (
     // A browser has no announcement call, and reads out alerts instead.
-    <View role={Platform.OS === 'web' ? 'alert' : undefined} style={styles.toast}>
+    <View
+      role={Platform.OS === 'web' ? 'alert' : undefined}
+      onLayout={({ nativeEvent }) => onRoomNeeded?.(nativeEvent.layout.height + 2 * TOP_MARGIN)}
+      style={styles.toast}
+    >
       <Text color="ground" maxFontSizeMultiplier={MODEST_GROWTH} style={styles.message}>
         {message}
       </Text>
@@ -103,10 +112,8 @@ function ToastCard({ isVisible, hide, props }: ToastConfigParams<ToastContent>):
   );
 }
 
-const CONFIG: ToastConfig = { message: (params) => <ToastCard {...params} /> };
-
 /** The root has one, as do dialogs and the player's screen. Only the newest shows toasts. */
-export function ToastHost({ position = 'bottom' }: { position?: ToastPosition }): ReactNode {
+export function ToastHost({ position = 'bottom', onRoomNeeded }: ToastHostProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const reducesMotion = useReducedMotion();
   const id = useId();
@@ -119,10 +126,10 @@ export function ToastHost({ position = 'bottom' }: { position?: ToastPosition })
   if (!isNewest) return null;
   return (
     <Toast
-      config={CONFIG}
+      config={{ message: (params) => <ToastCard {...params} onRoomNeeded={onRoomNeeded} /> }}
       type="message"
       position={position}
-      topOffset={space.sm}
+      topOffset={TOP_MARGIN}
       bottomOffset={bottom + ABOVE_TAB_BAR}
       animationConfig={reducesMotion ? AT_ONCE : undefined}
     />
