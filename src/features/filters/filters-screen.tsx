@@ -2,7 +2,7 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import Info from 'lucide-react-native/icons/info';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_KEYWORD_LENGTH, type FilterSettings } from '@/core/filters';
 import { useServices } from '@/hooks/services';
@@ -14,8 +14,9 @@ import { Notice } from '@/ui/notice';
 import { useOnce } from '@/ui/press-guards';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
-import { space, themedStyles } from '@/ui/theme';
+import { space } from '@/ui/theme';
 import { showToast, showWriteFailure } from '@/ui/toast';
+import { WithButtons } from '@/ui/with-buttons';
 
 import { CategoryChips, ChoiceChips } from './chip-groups';
 import { LENGTHS, ORDERS, SAFE_SEARCH_LEVELS, UPLOAD_TIMES } from './choices';
@@ -24,7 +25,6 @@ import { RadiusField } from './radius-field';
 import { useFilterForm, type FilterForm } from './use-filter-form';
 
 function Fields({ values, set, problems }: FilterForm): ReactNode {
-  const styles = useStyles();
   const { shared } = useLocalSearchParams();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
@@ -85,7 +85,6 @@ function Fields({ values, set, problems }: FilterForm): ReactNode {
 }
 
 export function FiltersScreen(): ReactNode {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { settings } = useServices();
   const form = useFilterForm(useSettings().filters);
@@ -111,13 +110,17 @@ export function FiltersScreen(): ReactNode {
     else showToast('Check the dates under Uploaded.');
   }
 
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button label="Reset" onPress={form.reset} style={styles.half} />
+      <Button label="Apply" kind="primary" onPress={apply} style={styles.main} />
+    </View>
+  );
   return (
     <Screen title="Filters">
-      <Fields {...form} />
-      <View style={styles.footer}>
-        <Button label="Reset" onPress={form.reset} style={styles.half} />
-        <Button label="Apply" kind="primary" onPress={apply} style={styles.main} />
-      </View>
+      <WithButtons buttons={buttons}>
+        <Fields {...form} />
+      </WithButtons>
       {heldExit && (
         <ConfirmDialog
           title="Discard these changes?"
@@ -131,17 +134,10 @@ export function FiltersScreen(): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   fields: { gap: space.xl, padding: space.lg, paddingTop: space.sm },
   dates: { flexDirection: 'row', gap: space.md },
   half: { flex: 1 },
   main: { flex: 2 },
-  footer: {
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
-}));
+  buttons: { flexDirection: 'row', gap: space.sm },
+});

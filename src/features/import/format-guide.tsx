@@ -12,8 +12,8 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { WithButtons } from '@/ui/with-buttons';
 
-import { Footer } from './footer';
 import { Headline } from './headline';
 
 const FORMATS = [
@@ -29,7 +29,9 @@ const FORMATS = [
 
 export function FormatGuide({ onChoose }: { onChoose: () => void }): ReactNode {
   return (
-    <>
+    <WithButtons
+      buttons={<Button label="Choose a file" icon={FolderOpen} kind="primary" onPress={onChoose} />}
+    >
       <ScrollView tabIndex={0}>
         <Headline
           title="Bring your places"
@@ -42,10 +44,7 @@ export function FormatGuide({ onChoose }: { onChoose: () => void }): ReactNode {
           {`Another app's file can have up to ${FOREIGN_LIMITS}. Over ${MAX_TRAIL_ITEMS} places become numbered Trails.`}
         </Text>
       </ScrollView>
-      <Footer>
-        <Button label="Choose a file" icon={FolderOpen} kind="primary" onPress={onChoose} />
-      </Footer>
-    </>
+    </WithButtons>
   );
 }
 

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import type { FileContent } from '@/core/files/read-file';
 import { countOf } from '@/core/format';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
+import { WithButtons } from '@/ui/with-buttons';
 
 import { BackupPreview } from './backup-preview';
-import { Footer } from './footer';
 import { TrailsPreview } from './trails-preview';
 
 interface PreviewProps {
@@ -32,22 +33,24 @@ export function Preview({
   onChoose,
 }: PreviewProps): ReactNode {
   const label = saveLabel(content);
+  const buttons = (
+    <ButtonRow>
+      <Button
+        label={label ? 'Change file' : 'Choose another file'}
+        kind={label ? 'secondary' : 'primary'}
+        disabled={isSaving}
+        onPress={onChoose}
+      />
+      {label && <Button label={label} kind="primary" busy={isSaving} onPress={onSave} />}
+    </ButtonRow>
+  );
   return (
-    <>
+    <WithButtons buttons={buttons}>
       {content.kind === 'backup' ? (
         <BackupPreview backup={content.backup} />
       ) : (
         <TrailsPreview fileName={fileName} plan={content} />
       )}
-      <Footer>
-        <Button
-          label={label ? 'Change file' : 'Choose another file'}
-          kind={label ? 'secondary' : 'primary'}
-          disabled={isSaving}
-          onPress={onChoose}
-        />
-        {label && <Button label={label} kind="primary" busy={isSaving} onPress={onSave} />}
-      </Footer>
-    </>
+    </WithButtons>
   );
 }
