@@ -10,13 +10,14 @@ import { createSignal, type Unsubscribe } from '@/core/signal';
 import { Text } from './text';
 import { MODEST_GROWTH, radius, size, space, themedStyles } from './theme';
 import { Touchable } from './touchable';
+import { useUndoKey } from './use-undo-key';
 
 interface ToastContent {
   message: string;
-  action?: { label: string; onPress: () => void };
+  onUndo?: () => void;
 }
 
-const VISIBLE_MS = { plain: 4000, withAction: 8000 };
+const VISIBLE_MS = { plain: 4000, withUndo: 8000 };
 const ABOVE_TAB_BAR = 72;
 const TOP_MARGIN = space.sm;
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
@@ -41,7 +42,7 @@ function present(): void {
   const toast = latest;
   if (!toast) return;
   const now = performance.now();
-  const lifetime = toast.content.action ? VISIBLE_MS.withAction : VISIBLE_MS.plain;
+  const lifetime = toast.content.onUndo ? VISIBLE_MS.withUndo : VISIBLE_MS.plain;
   Toast.show({
     props: toast.content,
     visibilityTime: (toast.shownAt ?? now) + lifetime - now,
@@ -50,12 +51,16 @@ function present(): void {
   });
 }
 
-export function showToast(message: string, action?: ToastContent['action']): void {
-  latest = { content: { message, action } };
+function show(content: ToastContent): void {
+  latest = { content };
   present();
   // A phone's keyboard would hide it, and above the keyboard it could cover the player.
   if (Platform.OS !== 'web') Keyboard.dismiss();
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+export function showToast(message: string): void {
+  show({ message });
 }
 
 export const WRITE_FAILED = "Couldn't save that, so nothing changed. Is the device's storage full?";
@@ -65,7 +70,7 @@ export function showWriteFailure(error: unknown): void {
 }
 
 export function offerUndo(message: string, undo: () => Promise<unknown>): void {
-  showToast(message, { label: 'Undo', onPress: () => void undo().catch(showWriteFailure) });
+  show({ message, onUndo: () => void undo().catch(showWriteFailure) });
 }
 
 interface ToastHostProps {
@@ -78,7 +83,12 @@ type ToastCardProps = ToastConfigParams<ToastContent> & Pick<ToastHostProps, 'on
 
 function ToastCard({ isVisible, hide, props, onRoomNeeded }: ToastCardProps): ReactNode {
   const styles = useStyles();
-  const { message, action } = props;
+  const { message, onUndo } = props;
+  function undo(): void {
+    hide();
+    onUndo?.();
+  }
+  useUndoKey(isVisible && onUndo ? undo : undefined);
   if (!isVisible) return null;
   return (
     // A browser has no announcement call, and reads out alerts instead.
@@ -90,21 +100,15 @@ function ToastCard({ isVisible, hide, props, onRoomNeeded }: ToastCardProps): Re
       <Text color="ground" maxFontSizeMultiplier={MODEST_GROWTH} style={styles.message}>
         {message}
       </Text>
-      {action && (
-        <Touchable
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-          style={styles.action}
-        >
+      {onUndo && (
+        <Touchable onPress={undo} style={styles.action}>
           <Text
             variant="label"
             color="ground"
             maxFontSizeMultiplier={MODEST_GROWTH}
             style={styles.actionLabel}
           >
-            {action.label}
+            Undo
           </Text>
         </Touchable>
       )}

@@ -6,6 +6,7 @@ import { expect, test } from '../support/journey';
 import { enter, tabTo } from '../support/keyboard';
 import { button, expectItems, expectToast } from '../support/library';
 import { mapOf } from '../support/map';
+import { expectPlaying } from '../support/video-detail';
 
 const [TRAM, FADO] = ['Tram 28', 'A night of fado'];
 
@@ -16,7 +17,14 @@ test.use({
   standIn: {
     videos: [
       { id: 'tram', title: TRAM, lat: 38.7139, lng: -9.1334 },
-      { id: 'fado', title: FADO, lat: 38.75, lng: -9.2, categoryId: '10' },
+      {
+        id: 'fado',
+        title: FADO,
+        lat: 38.75,
+        lng: -9.2,
+        categoryId: '10',
+        description: '0:00 Tuning\n1:10 First song\n2:00 Encore',
+      },
     ],
   },
 });
@@ -38,7 +46,7 @@ test('a place is found, filtered, watched, saved and shared by keyboard', async 
   await enter(page, 'Filters');
   await tabTo(page.getByRole('checkbox', { name: 'Music' }));
   await page.keyboard.press('Space');
-  await enter(page, 'Larger radius', 'Apply');
+  await enter(page, 'Larger radius', 'Choose a language', 'Show fewer', 'Apply');
   await expect(button(page, 'Filters, 2 active')).toBeFocused();
 
   const card = button(page, /^A night of fado/);
@@ -58,6 +66,8 @@ test('a place is found, filtered, watched, saved and shared by keyboard', async 
   await expect(button(page, 'Save to Trail')).toBeFocused();
   await enter(page, 'Share video');
   await expectToast(page, 'Link copied');
+  await enter(page, page.getByRole('link', { name: 'First song' }));
+  await expectPlaying(app, { seconds: 70 });
   await enter(page, 'Back');
   await expect(card).toBeFocused();
 
@@ -91,6 +101,21 @@ test('a Trail is arranged, played, backed up and deleted by keyboard', async ({ 
   await expect(options).toBeFocused();
   await enter(page, options, 'Remove', 'Undo');
   await expectItems(page, [FADO, TRAM]);
+
+  await test.step('Undo has a key, and its toast keeps off a dialog in a low window', async () => {
+    const window = page.viewportSize()!;
+    await enter(page, options, 'Remove');
+    await expectItems(page, [FADO]);
+    await button(page, `Options for ${FADO}`).press('Enter');
+    await page.setViewportSize({ ...window, height: 320 });
+    const toast = (await page.getByRole('dialog').getByRole('alert').boundingBox())!;
+    const close = (await button(page, 'Close').boundingBox())!;
+    expect(close.y).toBeGreaterThan(toast.y + toast.height);
+    await page.keyboard.press('ControlOrMeta+z');
+    await page.keyboard.press('Escape');
+    await page.setViewportSize(window);
+    await expectItems(page, [FADO, TRAM]);
+  });
 
   await enter(page, 'Play Trail', 'Next');
   await expect(page.getByText('2 of 2')).toBeVisible();

@@ -127,6 +127,7 @@ test('a shared Trail plays from its saved moments, and keeps its link', async ({
   await button(page, 'Play Trail').click();
   await expect(page).toHaveURL(link.replace('#', '?tour=1#'));
   await expectPlaying(app, { videoId: 'sintra', seconds: 95 });
+  await expect(shownText(page, 'Passed the place “Hotel” on the way')).toBeVisible();
 
   await page.reload();
   await button(page, 'Next').click();

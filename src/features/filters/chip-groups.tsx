@@ -13,13 +13,18 @@ import type { Choices } from './choices';
 interface GroupProps {
   label: string;
   role: 'group' | 'radiogroup';
+  /** A button beside the label, where more chips can't push it out of sight. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
-function Group({ label, role, children }: GroupProps): ReactNode {
+function Group({ label, role, action, children }: GroupProps): ReactNode {
   return (
     <View role={role} aria-label={label} style={styles.group}>
-      <Text variant="label">{label}</Text>
+      <View style={styles.heading}>
+        <Text variant="label">{label}</Text>
+        {action}
+      </View>
       <View style={styles.chips}>{children}</View>
     </View>
   );
@@ -53,15 +58,13 @@ export function CategoryChips({ value, onChange }: FieldProps<Category[]>): Reac
   );
 }
 
-interface ChoiceChipsProps<T> extends FieldProps<T> {
-  label: string;
+interface ChoiceChipsProps<T> extends FieldProps<T>, Pick<GroupProps, 'label' | 'action'> {
   choices: Choices<T>;
-  children?: ReactNode;
 }
 
 export function ChoiceChips<T>(props: ChoiceChipsProps<T>): ReactNode {
   return (
-    <Group label={props.label} role="radiogroup">
+    <Group label={props.label} role="radiogroup" action={props.action}>
       {props.choices.map(([value, label]) => (
         <Chip
           key={label}
@@ -71,12 +74,18 @@ export function ChoiceChips<T>(props: ChoiceChipsProps<T>): ReactNode {
           onPress={() => props.onChange(value)}
         />
       ))}
-      {props.children}
     </Group>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: space.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -63,7 +63,8 @@ function RecentList({ entries }: { entries: RecentActivity[] }): ReactNode {
   return (
     <SectionList
       sections={groupByDay(entries, now())}
-      keyExtractor={({ id }) => String(id)}
+      // Not its id, which changes with each view: the row must outlast that to get its focus back.
+      keyExtractor={({ kind, refId }) => `${kind} ${refId}`}
       stickySectionHeadersEnabled={false}
       windowSize={5}
       renderSectionHeader={({ section }) => <SectionHeading>{section.title}</SectionHeading>}

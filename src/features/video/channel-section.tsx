@@ -15,7 +15,7 @@ import { Button } from '@/ui/button';
 import { openOutside } from '@/ui/open-outside';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { showToast, showWriteFailure } from '@/ui/toast';
+import { offerUndo, showWriteFailure } from '@/ui/toast';
 
 import { Section, Subject } from './section';
 
@@ -32,7 +32,7 @@ export function ChannelSection({ video }: { video: VideoSummary }): ReactNode {
   function hide(): void {
     hiddenChannels
       .hide({ channelId, title })
-      .then(() => showToast('Channel hidden from the Map', { label: 'Undo', onPress: show }))
+      .then(() => offerUndo('Channel hidden from the Map', () => hiddenChannels.show(channelId)))
       .catch(showWriteFailure);
   }
 

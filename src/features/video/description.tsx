@@ -8,11 +8,15 @@ import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-function InlineLink({ text, onPress }: { text: string; onPress: () => void }): ReactNode {
-  // React Native for Web lets the keyboard reach a text link, but not press it.
+/** React Native for Web lets the keyboard reach a link that has no address, but not press it. */
+function asLink(onPress: () => void): { role: 'link'; onPress: () => void } {
   const enterKey = { onKeyDown: ({ key }: KeyboardEvent) => key === 'Enter' && onPress() };
+  return { role: 'link', onPress, ...enterKey };
+}
+
+function InlineLink({ text, onPress }: { text: string; onPress: () => void }): ReactNode {
   return (
-    <Text role="link" color="accent" onPress={onPress} {...enterKey} style={useStyles().link}>
+    <Text {...asLink(onPress)} color="accent" style={useStyles().link}>
       {text}
     </Text>
   );
@@ -44,12 +48,7 @@ export function Description({ text, durationSec, onSeek }: DescriptionProps): Re
               {block.spans.map(renderSpan)}
             </Text>
           ) : (
-            <Touchable
-              key={key}
-              role="link"
-              onPress={() => onSeek(block.seconds)}
-              style={styles.chapter}
-            >
+            <Touchable key={key} {...asLink(() => onSeek(block.seconds))} style={styles.chapter}>
               <Text variant="label" color="accent" centered style={styles.time}>
                 {block.time}
               </Text>
