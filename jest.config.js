@@ -1,5 +1,3 @@
-const { availableParallelism } = require('node:os');
-
 /** Packages that ship only ES modules or untranspiled React Native code. */
 const UNTRANSPILED = [
   'react-native',
@@ -33,6 +31,8 @@ const FOR_ESBUILD = [
 ].join('|');
 
 const shared = {
+  // Reading a global is slow in Jest's sandbox, and React and our loops read these all the time.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED.join('|')}))`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
@@ -45,27 +45,38 @@ const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
 };
 
+const TRANSFORMER = '<rootDir>/test/support/transformer.js';
+const REQUIRE_CONTEXT = './test/support/native/require-context.js';
+
+const node = (displayName, testMatch) => ({
+  ...shared,
+  displayName,
+  transform: { '\\.[jt]sx?$': [TRANSFORMER, { compiler: 'babel' }] },
+  testMatch,
+});
+
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: '<rootDir>/test/support/native/resolver.js',
   transform: {
-    [FOR_ESBUILD]: ['<rootDir>/test/support/native/esbuild.js', { platform }],
-    'src/root\\.tsx$': ['babel-jest', { plugins: ['./test/support/native/require-context.js'] }],
+    [FOR_ESBUILD]: [TRANSFORMER, { compiler: 'esbuild', platform }],
+    'src/root\\.tsx$': [TRANSFORMER, { compiler: 'babel', platform, plugins: [REQUIRE_CONTEXT] }],
+    '\\.[jt]sx?$': [TRANSFORMER, { compiler: 'babel', platform }],
   },
   setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.ts'],
   testMatch: ['**/*.test.tsx'],
 });
 
 module.exports = {
-  // Jest leaves a core free, which on two cores is half of them.
-  maxWorkers: Math.min(4, availableParallelism()),
+  // In `npm test`, the release build has the other half.
+  maxWorkers: '50%',
   // The first render of the app compiles every screen.
   testTimeout: 120_000,
   projects: [
-    { ...shared, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/test/release/*'] },
-    { ...shared, displayName: 'release', testMatch: ['**/test/release/*.test.ts'] },
+    node('unit', ['**/*.test.ts', '!**/test/release/*']),
+    node('release', ['**/test/release/*.test.ts']),
     phone('ios'),
     phone('android'),
   ],
