@@ -2,6 +2,7 @@
 import '@rnmapbox/maps/setup-jest';
 import 'react-native-gesture-handler/jestSetup';
 
+import { cleanup } from '@testing-library/react-native/pure';
 import { Asset } from 'expo-asset';
 import { Paths } from 'expo-file-system';
 import { pathToFileURL } from 'node:url';
@@ -72,3 +73,6 @@ beforeEach(() => {
     return Object.assign(this, { localUri: pathToFileURL('assets/generated/gazetteer.db').href });
   });
 });
+
+// Testing Library's own clean-up yields first, and a list's timer could then fire outside `act`.
+afterEach(cleanup);
