@@ -1,4 +1,5 @@
-// Usage: npm run build:web [-- folder]. Writes the release web build, ready for a static host.
+// Writes the release web build, ready for a static host.
+// Usage: npm run build:web [-- folder [options of `expo export`]]
 import { loadProjectEnv } from '@expo/env';
 import { execFileSync } from 'node:child_process';
 import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
@@ -12,7 +13,7 @@ const ASSOCIATIONS = [
   { file: 'assetlinks.json', setting: 'ANDROID_CERT_SHA256', create: androidAssociation },
 ];
 
-const folder = process.argv[2] ?? 'dist';
+const [folder = 'dist', ...options] = process.argv.slice(2);
 loadProjectEnv(process.cwd(), { mode: 'production' });
 const { env } = process;
 
@@ -24,11 +25,8 @@ const associations = ASSOCIATIONS.flatMap(({ file, setting, create }) => {
   return [];
 });
 
-execFileSync(
-  process.execPath,
-  [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
-  { stdio: 'inherit' },
-);
+const command = ['export', '--platform', 'web', '--output-dir', folder, ...options];
+execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...command], { stdio: 'inherit' });
 
 // A host that doesn't read _redirects answers a deep path with this page.
 copyFileSync(join(folder, 'index.html'), join(folder, '404.html'));

@@ -1,15 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 
-import { expo } from './expo';
+import { buildRelease, RELEASE_FOLDER } from '../support/build-release';
 
-const FOLDER = '.build/release';
 const HERMES_MAGIC = 'c61fbc03c103191f';
 const WEB_ONLY =
   /node_modules\/(maplibre-gl|@sqlite\.org|react-native-web|react-dom)\/|src\/platform\/web\//;
 
 function built(platform: string, extension: string) {
-  const folder = `${FOLDER}/_expo/static/js/${platform}`;
+  const folder = `${RELEASE_FOLDER}/_expo/static/js/${platform}`;
   return readdirSync(folder)
     .filter((name) => name.endsWith(extension))
     .map((name) => readFileSync(`${folder}/${name}`));
@@ -19,10 +17,7 @@ function built(platform: string, extension: string) {
 const modulesOf = (platform: string): string[] =>
   built(platform, '.map').flatMap((map) => JSON.parse(map.toString()).sources);
 
-beforeAll(() => {
-  // Left to itself, Metro uses one core of two.
-  expo(`export --source-maps --max-workers ${availableParallelism()} --output-dir ${FOLDER}`);
-}, 900_000);
+beforeAll(() => buildRelease('--platform ios --platform android --source-maps'), 900_000);
 
 test.each(['ios', 'android', 'web'])(
   'the %s bundle holds the app, and no stand-in or test',
