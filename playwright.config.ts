@@ -1,13 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
-import which from 'which';
+
+import { chromiumWith } from './test/support/chromium';
 
 const PORT = process.env.PORT ?? '8090';
 const baseURL = `http://localhost:${PORT}`;
-
-const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
-  .map((name) => which.sync(name, { nothrow: true }))
-  .find((path) => path !== null);
 
 export default defineConfig({
   testDir: 'test/journeys',
@@ -31,7 +28,8 @@ export default defineConfig({
     timezoneId: 'Europe/Lisbon',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath },
+    // A page lives for seconds, too short for optimised code to repay its compiling.
+    launchOptions: chromiumWith('--js-flags=--no-maglev --no-turbofan --no-wasm-dynamic-tiering --no-wasm-tier-up'),
   },
   webServer: {
     command: 'tsx test/support/serve-release.ts',
