@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Root } from '@/root';
+import { SchemeProvider } from '@/ui/scheme';
 
 import { createSamplePorts } from './entry/sample-ports';
 import { SampleStrip } from './entry/sample-strip';
@@ -17,7 +18,9 @@ function App(): ReactElement {
   return (
     <SafeAreaProvider>
       <Root ports={ports} />
-      <SampleStrip world={world} />
+      <SchemeProvider>
+        <SampleStrip world={world} />
+      </SchemeProvider>
     </SafeAreaProvider>
   );
 }

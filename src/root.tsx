@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createQueryClient } from '@/hooks/query-client';
 import { PortsContext } from '@/hooks/services';
 import type { Ports } from '@/ports/ports';
+import { SchemeProvider } from '@/ui/scheme';
 
 /** The whole app, over whichever ports an entry point hands in. */
 export function Root({ ports }: { ports: Ports }): ReactNode {
@@ -14,7 +15,9 @@ export function Root({ ports }: { ports: Ports }): ReactNode {
     <GestureHandlerRootView>
       <PortsContext value={ports}>
         <QueryClientProvider client={queryClient}>
-          <ExpoRoot context={require.context('./app')} />
+          <SchemeProvider>
+            <ExpoRoot context={require.context('./app')} />
+          </SchemeProvider>
         </QueryClientProvider>
       </PortsContext>
     </GestureHandlerRootView>

@@ -1,15 +1,7 @@
-import { useSyncExternalStore } from 'react';
-import {
-  Appearance,
-  PixelRatio,
-  StyleSheet,
-  useWindowDimensions,
-  type TextStyle,
-} from 'react-native';
-
-import type { Unsubscribe } from '@/core/signal';
+import { PixelRatio, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 import { PALETTE, type Colors } from './palette';
+import { useScheme } from './scheme';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { thumbnail: 6, control: 10, sheet: 18, pill: 999 } as const;
@@ -32,17 +24,6 @@ export const typography = {
 /** How far large text enlarges what is large already, or has a fixed space. */
 export const MODEST_GROWTH = 1.4;
 export const modestScale = (): number => Math.min(PixelRatio.getFontScale(), MODEST_GROWTH);
-
-function subscribeToScheme(listener: () => void): Unsubscribe {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-/** Not `useColorScheme`: on web it subscribes afresh at each render, and so can miss a change. */
-export function useScheme(): 'light' | 'dark' {
-  const scheme = useSyncExternalStore(subscribeToScheme, Appearance.getColorScheme);
-  return scheme === 'dark' ? 'dark' : 'light';
-}
 
 export function useColors(): Colors {
   return PALETTE[useScheme()];

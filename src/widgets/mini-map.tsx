@@ -16,8 +16,9 @@ import { useMapScene } from '@/hooks/use-map-scene';
 import { useThrottledView } from '@/hooks/use-throttled-view';
 import type { MapHandle } from '@/ports/map';
 import { IconButton } from '@/ui/icon-button';
+import { useScheme } from '@/ui/scheme';
 import { Text } from '@/ui/text';
-import { floating, radius, space, themedStyles, useScheme } from '@/ui/theme';
+import { floating, radius, space, themedStyles } from '@/ui/theme';
 
 interface MiniMapProps<S extends Stop> {
   /** Numbered, and joined by a line. Memoise it, and `videos`: a new array is indexed afresh. */

@@ -16,7 +16,7 @@ import { useMapScene } from '@/hooks/use-map-scene';
 import { useSettings } from '@/hooks/use-settings';
 import { useThrottledView } from '@/hooks/use-throttled-view';
 import { useVideoMarks } from '@/hooks/use-video-marks';
-import { useScheme } from '@/ui/theme';
+import { useScheme } from '@/ui/scheme';
 
 import { PinCard } from './pin-card';
 import type { MapCamera } from './use-camera';

@@ -3,7 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 
 import { useSettings } from '@/hooks/use-settings';
-import { useColors, useScheme } from '@/ui/theme';
+import { useScheme } from '@/ui/scheme';
+import { useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { CopyByHandProvider } from '@/widgets/copy-by-hand';
 import { OpenInAppBar } from '@/widgets/open-in-app-bar';

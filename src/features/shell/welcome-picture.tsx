@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { radius, useScheme } from '@/ui/theme';
+import { useScheme } from '@/ui/scheme';
+import { radius } from '@/ui/theme';
 
 const PAINT = {
   light: { sky: '#FFE7D3', sun: '#FFB27D', far: '#B4CDBB', mid: '#5F9478', near: '#1F4A38' },
