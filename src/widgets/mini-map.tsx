@@ -43,13 +43,7 @@ export function MiniMap<S extends Stop>({ style, ...props }: MiniMapProps<S>): R
   const styles = useStyles();
   const [size, setSize] = useState<Size | null>(null);
   return (
-    <View
-      style={[styles.frame, style]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that another covers has no size on the web.
-        if (layout.width > 0 && layout.height > 0) setSize(layout);
-      }}
-    >
+    <View style={[styles.frame, style]} onLayout={({ nativeEvent: { layout } }) => setSize(layout)}>
       {size && <FittedMap {...props} size={size} />}
     </View>
   );

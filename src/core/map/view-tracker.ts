@@ -36,7 +36,7 @@ export function createViewTracker(initial: Camera): ViewTracker {
     },
     update(report) {
       current = { ...current, ...report };
-      // A map in a hidden tab has no size.
+      // An engine can report its camera before it has been laid out.
       if (current.width === 0 || current.height === 0) return null;
       const isResized = current.width !== reported.width || current.height !== reported.height;
       if (!isResized && sameCamera(reported, current)) return null;

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/services';
@@ -15,7 +16,7 @@ import { useMapActions } from './use-map-actions';
 import { useMapLayout } from './use-map-layout';
 import { VideoMap } from './video-map';
 
-export function MapScreen(): ReactNode {
+const MapWithSheet = memo(function MapWithSheet(): ReactNode {
   const { AdSlot } = useServices();
   const { adConsent } = useSettings();
   const explorer = useExplorer();
@@ -24,8 +25,9 @@ export function MapScreen(): ReactNode {
   const actions = useMapActions(explorer, camera, layout);
   const [tilesFailing, setTilesFailing] = useState(false);
 
-  useFocusParam(camera.hasView && layout.isLaidOut, actions.show);
-  useCentreAtLaunch(camera.hasView && layout.mapHeight > 0, camera, actions);
+  const isReady = camera.hasView && layout.mapHeight > 0;
+  useFocusParam(isReady, actions.show);
+  useCentreAtLaunch(isReady, camera, actions);
 
   // A browser's Tab key reaches the controls that a full sheet covers.
   const uncoversInBrowser: object = {
@@ -57,6 +59,14 @@ export function MapScreen(): ReactNode {
       {AdSlot && <AdSlot personalised={adConsent === 'granted'} />}
     </View>
   );
+});
+
+/** Under a screen that a link opened, no map is started until the user goes back to it. */
+export function MapScreen(): ReactNode {
+  const isFocused = useIsFocused();
+  const [wasShown, setWasShown] = useState(false);
+  if (isFocused && !wasShown) setWasShown(true);
+  return wasShown && <MapWithSheet />;
 }
 
 const styles = StyleSheet.create({

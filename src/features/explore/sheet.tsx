@@ -1,5 +1,4 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useNavigationState } from 'expo-router/react-navigation';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
@@ -43,9 +42,6 @@ export function Sheet({ layout, header, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const { setStop } = layout;
-  // On the web, a sheet that is covered behind another tab loses its stop. It is mounted afresh.
-  const isBehindTab = useNavigationState(({ index }) => index > 0);
-  const isMounted = isBehindTab ? layout.isLaidOut : layout.mapHeight > 0;
 
   if (layout.isWide) {
     const clear = { paddingTop: safeArea.top + space.md, paddingLeft: safeArea.left };
@@ -64,7 +60,7 @@ export function Sheet({ layout, header, children }: SheetProps): ReactNode {
   };
 
   return (
-    isMounted && (
+    layout.mapHeight > 0 && (
       <BottomSheet
         index={SHEET_STOPS.indexOf(layout.stop)}
         snapPoints={layout.snapPoints}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { LatLng } from '@/core/geo';
 import type { MapFocus } from '@/core/map-focus';
@@ -66,19 +66,13 @@ export function useMapActions(
     if (next) camera.flyTo(next);
   }
 
-  // A new radius is framed once Filters has closed, when the map has a size to fly in.
-  const framedRadiusKm = useRef(filters.radiusKm);
   const frameRadius = useEffectEvent((radiusKm: number) => {
-    if (radiusKm === framedRadiusKm.current) return;
-    framedRadiusKm.current = radiusKm;
     const { subject } = explorer.getSnapshot().results;
     const view = camera.view();
     if (!view || subject?.kind !== 'place' || subject.place.radiusKm) return;
     camera.flyTo(frameCircle({ ...subject.place, radiusKm }, view, halfInsets));
   });
-  useEffect(() => {
-    if (layout.isLaidOut) frameRadius(filters.radiusKm);
-  }, [layout.isLaidOut, filters.radiusKm]);
+  useEffect(() => frameRadius(filters.radiusKm), [filters.radiusKm]);
 
   function press(hit: Hit<TrailStop>): void {
     switch (hit.kind) {

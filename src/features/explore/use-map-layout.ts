@@ -14,8 +14,6 @@ type OnLayout = (event: LayoutChangeEvent) => void;
 export interface MapLayout {
   /** Then the sheet is a panel beside the map. */
   isWide: boolean;
-  /** False on the web while another screen covers the map, which then has no size to fly in. */
-  isLaidOut: boolean;
   mapHeight: number;
   measureMap: OnLayout;
   measureTopBar: OnLayout;
@@ -35,17 +33,15 @@ export interface MapLayout {
 const HALF_SHARE = 0.4;
 const USUAL_TOP_BAR = 70;
 
-/** The last height above 0, so that nothing rearranges itself while hidden. */
 function useHeight(estimate = 0): [number, OnLayout] {
   const [height, setHeight] = useState(estimate);
-  return [height, ({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)];
+  return [height, ({ nativeEvent: { layout } }) => setHeight(layout.height)];
 }
 
 export function useMapLayout(): MapLayout {
   const isWide = useIsWide();
   const [mapHeight, measureMap] = useHeight();
   const [top, measureTopBar] = useHeight(USUAL_TOP_BAR);
-  const [isLaidOut, setIsLaidOut] = useState(false);
   const [headerHeight, measureSheetHeader] = useHeight();
   const [stop, setStop] = useState<SheetStop>('half');
   const sheetTop = useSharedValue(0);
@@ -57,12 +53,8 @@ export function useMapLayout(): MapLayout {
 
   return {
     isWide,
-    isLaidOut,
     mapHeight,
-    measureMap(event) {
-      setIsLaidOut(event.nativeEvent.layout.height > 0);
-      measureMap(event);
-    },
+    measureMap,
     measureTopBar,
     measureSheetHeader,
     stop,

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useSettings } from '@/hooks/use-settings';
 import { useScheme } from '@/ui/scheme';
@@ -14,8 +15,13 @@ import { Startup } from './startup';
 import { useUpkeep } from './use-upkeep';
 import { WelcomeScreen } from './welcome-screen';
 
-/** From iOS 26 a swipe anywhere goes back, which would take a drag from the slider or a map. */
-const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+const STACK_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take a drag from the slider or a map.
+  fullScreenGestureEnabled: false,
+  // Under any other kind, a page loses its size: the sheet its stop, and the map its view.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 function Screens(): ReactNode {
   useUpkeep();

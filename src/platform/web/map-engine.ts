@@ -36,7 +36,6 @@ export function openMap(
       // New pins would wait for the last fade to end, and each fade draws frame after frame.
       fadeDuration: 0,
       attributionControl: false,
-      trackResize: false,
     });
     map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
     map.touchZoomRotate.disableRotation();
@@ -46,14 +45,6 @@ export function openMap(
     if (error instanceof GPUInitializationError) return null;
     throw error;
   }
-}
-
-/** MapLibre's own tracking would shrink a covered map to a default size, and draw it both ways. */
-export function fitContainer(map: MapLibre): void {
-  const { clientWidth, clientHeight } = map.getContainer();
-  const { width, height } = map.getCanvas().style;
-  const fits = width === `${clientWidth}px` && height === `${clientHeight}px`;
-  if (!fits && clientWidth > 0 && clientHeight > 0) map.resize().redraw();
 }
 
 export function reportGestures(map: MapLibre, reports: MapReports): void {

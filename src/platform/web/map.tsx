@@ -20,7 +20,7 @@ import { FLIGHT_MS, type MapComponent, type MapProps, type MapStyles } from '@/p
 import { PALETTE } from '@/ui/palette';
 
 import { CardMarker } from './map-card';
-import { fitContainer, openMap, reportGestures } from './map-engine';
+import { openMap, reportGestures } from './map-engine';
 import { supplyMarkImages } from './map-images';
 import { createPainter, type MapPainter } from './map-painter';
 
@@ -73,8 +73,6 @@ function WebMap({ ref, styles, ...props }: MapProps & { styles: MapStyles }): Re
     () => ({
       moveTo({ lat, lng, zoom }, duration = FLIGHT_MS) {
         const map = engine.current?.map.stop();
-        // Uncovered a moment ago, the map may have an old size and would aim off centre.
-        if (map) fitContainer(map);
         reports.steer('app');
         if (!map) reports.view({ lat, lng, zoom });
         else if (duration === 0) map.jumpTo({ center: { lat, lng }, zoom });
@@ -89,10 +87,7 @@ function WebMap({ ref, styles, ...props }: MapProps & { styles: MapStyles }): Re
     const map = container.current && open(container.current);
     setOpened(map);
     if (!map) return;
-    const resizes = new ResizeObserver(() => fitContainer(map));
-    resizes.observe(map.getContainer());
     return () => {
-      resizes.disconnect();
       engine.current = null;
       map.remove();
     };

@@ -2,10 +2,10 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type FocusEvent, type ReactNode } from 'react';
 
 /**
- * Does for a browser what a phone's navigator does by itself. A covered screen is out of the
- * keyboard's reach, and one that comes to the front takes the focus, where it last had it.
+ * Does for a browser what a phone's navigator does by itself. A covered screen is out of sight and
+ * reach, and one that comes to the front takes the focus, where it last had it.
  */
-export function BrowserFocus({ children }: { children: ReactNode }): ReactNode {
+export function BrowserScreen({ children }: { children: ReactNode }): ReactNode {
   const isInFront = useIsFocused();
   const screen = useRef<HTMLDivElement>(null);
   const start = useRef<HTMLDivElement>(null);
@@ -25,7 +25,12 @@ export function BrowserFocus({ children }: { children: ReactNode }): ReactNode {
   }
 
   return (
-    <div ref={screen} inert={!isInFront} onFocus={remember} style={{ display: 'contents' }}>
+    <div
+      ref={screen}
+      inert={!isInFront}
+      onFocus={remember}
+      style={{ display: 'contents', visibility: isInFront ? undefined : 'hidden' }}
+    >
       <div ref={start} tabIndex={-1} style={{ outline: 'none' }} />
       {children}
     </div>
