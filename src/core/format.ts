@@ -24,9 +24,11 @@ export function formatViews(count: number): string {
   return `${formatCount(count)} ${count === 1 ? 'view' : 'views'}`;
 }
 
+const WHOLE_NUMBER = new Intl.NumberFormat('en-US');
+
 /** `1 video`, `1,200 videos`. For nouns whose plural adds an s. */
 export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${WHOLE_NUMBER.format(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatCoordinates({ lat, lng }: LatLng): string {

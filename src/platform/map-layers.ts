@@ -6,7 +6,7 @@ import type {
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 
-import { COUNT_OFFSET, DIGIT_WIDTH, MARK_PIXEL_RATIO } from '@/core/map/mark-image';
+import { MARK_PIXEL_RATIO, spriteOffset } from '@/core/map/mark-image';
 import type { SceneSource } from '@/core/map/scene';
 import type { MapScheme } from '@/ports/map';
 import { PALETTE } from '@/ui/palette';
@@ -15,30 +15,35 @@ export type SceneLayer = { source: SceneSource } & (
   FillLayerSpecification | LineLayerSpecification | SymbolLayerSpecification
 );
 
-export const MARKS_LAYER = 'scene-marks';
-
-const DIGIT_PIXELS = DIGIT_WIDTH * MARK_PIXEL_RATIO;
+export const AREA_LOOK = { fillOpacity: 0.07, edgeOpacity: 0.8, edgeWidth: 1.5 };
 
 function offsetAt(shift: number): ExpressionSpecification {
-  const [x, raisedY] = [shift * DIGIT_PIXELS, -COUNT_OFFSET * DIGIT_PIXELS];
-  return ['case', ['has', 'raised'], ['literal', [x, raisedY]], ['literal', [x, 0]]];
+  const inPixels = (raised: boolean): ExpressionSpecification => {
+    const { x, y } = spriteOffset({ shift, raised });
+    return ['literal', [x * MARK_PIXEL_RATIO, y * MARK_PIXEL_RATIO]];
+  };
+  return ['case', ['has', 'raised'], inPixels(true), inPixels(false)];
 }
 
-/** How a scene is drawn, from the bottom up, in the style language that both engines share. */
-export function sceneLayers(scheme: MapScheme): SceneLayer[] {
+/** How a source is drawn, from the bottom up, in the style language that both engines share. */
+export function sceneLayers(source: SceneSource, scheme: MapScheme): SceneLayer[] {
   const { accent, ground: casing } = PALETTE[scheme];
-  return [
+  const layers: SceneLayer[] = [
     {
       id: 'scene-area-fill',
       type: 'fill',
       source: 'area',
-      paint: { 'fill-color': accent, 'fill-opacity': 0.07 },
+      paint: { 'fill-color': accent, 'fill-opacity': AREA_LOOK.fillOpacity },
     },
     {
       id: 'scene-area-edge',
       type: 'line',
       source: 'area',
-      paint: { 'line-color': accent, 'line-width': 1.5, 'line-opacity': 0.8 },
+      paint: {
+        'line-color': accent,
+        'line-width': AREA_LOOK.edgeWidth,
+        'line-opacity': AREA_LOOK.edgeOpacity,
+      },
     },
     {
       id: 'scene-trail-casing',
@@ -55,7 +60,7 @@ export function sceneLayers(scheme: MapScheme): SceneLayer[] {
       paint: { 'line-color': accent, 'line-width': 3, 'line-dasharray': [2.2, 1.4] },
     },
     {
-      id: MARKS_LAYER,
+      id: 'scene-marks',
       type: 'symbol',
       source: 'marks',
       layout: {
@@ -78,6 +83,7 @@ export function sceneLayers(scheme: MapScheme): SceneLayer[] {
       },
     },
   ];
+  return layers.filter((layer) => layer.source === source);
 }
 
 /** Layers wait for a style, so this one carries the pins when the real one can't be had. */

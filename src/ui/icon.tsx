@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorRole } from './palette';
@@ -12,11 +12,12 @@ interface IconProps {
 }
 
 /** Decoration: whatever holds it carries the label. */
-export function Icon({ of: Glyph, size = 20, color = 'ink' }: IconProps): ReactNode {
+export const Icon = memo(function Icon(props: IconProps): ReactNode {
+  const { of: Glyph, size = 20, color = 'ink' } = props;
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph size={size * modestScale()} color={colors[color]} />
     </View>
   );
-}
+});

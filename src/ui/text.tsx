@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { Announcement } from './announcement';
 import type { ColorRole } from './palette';
-import { MODEST_GROWTH, typography, useColors } from './theme';
+import { MODEST_GROWTH, themedStyles, typography } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -18,9 +18,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
-  // Left, not natural: a right-to-left title would otherwise drift away from its thumbnail.
-  const textAlign = centered ? 'center' : 'left';
+  const inks = useInks();
   const isAlert = props.role === 'alert';
   // On a phone, text ignores both of these.
   const isSpoken = isAlert || props['aria-live'] === 'polite';
@@ -29,7 +27,7 @@ export function Text({
       <NativeText
         maxFontSizeMultiplier={variant === 'title' ? MODEST_GROWTH : undefined}
         {...props}
-        style={[typography[variant], { color: colors[color], textAlign }, style]}
+        style={[styles[variant], inks[color], centered ? styles.centered : styles.left, style]}
       />
       {isSpoken && typeof props.children === 'string' && (
         <Announcement words={props.children} onAppearing={isAlert} />
@@ -37,3 +35,15 @@ export function Text({
     </>
   );
 }
+
+// As sheets, since on web an inline style is compiled again at every render.
+const styles = StyleSheet.create({
+  ...typography,
+  // Left, not natural: a right-to-left title would otherwise drift away from its thumbnail.
+  left: { textAlign: 'left' },
+  centered: { textAlign: 'center' },
+});
+
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);

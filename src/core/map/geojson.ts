@@ -16,10 +16,12 @@ export function pointFeature<P>(position: LatLng, properties: P): Feature<Point,
   return { type: 'Feature', geometry, properties };
 }
 
-export function shapeFeature(geometry: Geometry): Feature {
+export function shapeFeature<G extends Geometry>(geometry: G): Feature<G> {
   return { type: 'Feature', geometry, properties: {} };
 }
 
-export function collection(features: Feature[]): FeatureCollection {
+export function collection<G extends Geometry, P>(
+  features: Feature<G, P>[],
+): FeatureCollection<G, P> {
   return { type: 'FeatureCollection', features };
 }

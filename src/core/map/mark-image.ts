@@ -1,5 +1,7 @@
 import type { Category } from '@/core/filters';
 
+import type { Point } from './mercator';
+
 export type PinCategory = Category | 'video';
 
 export const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9', 'k'] as const;
@@ -29,3 +31,17 @@ export const DIGIT_WIDTH = 8.5;
 
 /** How far up and to the right of its pin a cluster's count sits, in digit widths. */
 export const COUNT_OFFSET = 2;
+
+/** One of those pictures, as a mark uses it. */
+export interface Sprite {
+  image: MarkImage;
+  scale: number;
+  /** To the right, in digit widths. */
+  shift: number;
+  raised?: boolean;
+}
+
+/** From a mark's position to a sprite's centre, in points before scaling. */
+export function spriteOffset({ shift, raised }: Pick<Sprite, 'shift' | 'raised'>): Point {
+  return { x: shift * DIGIT_WIDTH, y: raised ? -COUNT_OFFSET * DIGIT_WIDTH : 0 };
+}

@@ -1,11 +1,10 @@
-import type { FeatureCollection } from 'geojson';
-
 import type { LatLng } from '@/core/geo';
 
 import type { Group } from './clusters';
 import { collection, pointFeature } from './geojson';
-import { COUNT_OFFSET, type Digit, type MarkImage } from './mark-image';
+import { COUNT_OFFSET, type Digit, type MarkImage, type Sprite } from './mark-image';
 import type { Pin } from './pin';
+import type { Scene } from './scene';
 
 /** A Trail's item on the map. Its number is its row's, so unlocated rows leave gaps. */
 export interface Stop extends LatLng {
@@ -25,14 +24,6 @@ export interface Marks<S extends Stop = Stop> {
 
 /** Pins nearer than this, in points, become a cluster. Of stops, only the first is drawn. */
 export const GROUP_RADIUS = { pins: 36, stops: 7 };
-
-interface Sprite {
-  image: MarkImage;
-  scale: number;
-  /** To the right, in digit widths. */
-  shift: number;
-  raised?: boolean;
-}
 
 const EMPHASIS = 1.2;
 const COUNT_SCALE = 0.78;
@@ -67,9 +58,9 @@ function stopSprites({ number }: Stop, scale = 1): Sprite[] {
 }
 
 /** Later features are drawn over earlier ones. */
-export function markShapes(marks: Marks): FeatureCollection {
+export function markShapes(marks: Marks): Scene['marks'] {
   const { pins, stops, selectedPin, currentStop, marker } = marks;
-  const shapes = collection([]);
+  const shapes: Scene['marks'] = collection([]);
   const draw = (position: LatLng, sprites: Sprite[]): void => {
     shapes.features.push(...sprites.map((each) => pointFeature(position, each)));
   };

@@ -1,11 +1,12 @@
-import type { FeatureCollection, Position } from 'geojson';
+import type { Position } from 'geojson';
 
 import { wrapLongitude, type Circle, type LatLng } from '@/core/geo';
 
 import { circleOutline } from './circle-outline';
 import { collection, shapeFeature, toPosition } from './geojson';
+import type { Scene } from './scene';
 
-export function areaShape(circle: Circle | null): FeatureCollection {
+export function areaShape(circle: Circle | null): Scene['area'] {
   if (!circle) return collection([]);
   const ring = circleOutline(circle).map(toPosition);
   return collection([shapeFeature({ type: 'Polygon', coordinates: [ring] })]);
@@ -27,7 +28,7 @@ function linesThrough(stops: readonly LatLng[]): Position[][] {
   return lines.filter(({ length }) => length > 1);
 }
 
-export function trailShapes(trails: readonly (readonly LatLng[])[]): FeatureCollection {
+export function trailShapes(trails: readonly (readonly LatLng[])[]): Scene['trails'] {
   const lines = trails.flatMap(linesThrough);
   return collection(lines.map((coordinates) => shapeFeature({ type: 'LineString', coordinates })));
 }

@@ -12,11 +12,21 @@ const MAX_ANSWERS_IN_VIEW = 24;
 const MAX_LOOKUPS = 32;
 /** Circles are indexed by size, so that a lookup reads only the latitudes each size reaches from. */
 const SIZES_KM = [4, 16, 64, 256, MAX_SEARCH_RADIUS_KM];
+/** Rounded down, so that a lookup errs on the wide side. */
+const KM_PER_DEGREE = 111.1;
 
 const NEAR = `
   SELECT entry.* FROM json_each('[${SIZES_KM.join()}]') size CROSS JOIN ApiCacheEntry entry
   WHERE scope = ? AND sizeKm = size.value
-    AND lat BETWEEN ? - (? + size.value) / 111.0 AND ? + (? + size.value) / 111.0`;
+    AND lat BETWEEN ? - size.value / ${KM_PER_DEGREE} AND ? + size.value / ${KM_PER_DEGREE}`;
+
+/** Rounded outwards to a grid of the circle's own scale, so that a pan repeats its last lookup. */
+function latitudesAround({ lat, radiusKm }: Circle): [south: number, north: number] {
+  const reach = radiusKm / KM_PER_DEGREE;
+  const step = 2 ** Math.ceil(Math.log2(reach));
+  const row = Math.floor(lat / step);
+  return [(row - 1) * step, (row + 2) * step];
+}
 
 interface Row extends Pick<Answer, 'key' | 'scope' | 'createdAt'>, Circle {
   sizeKm: number | null;
@@ -46,7 +56,7 @@ function toAnswer({ key, scope, lat, lng, radiusKm, sizeKm, createdAt, body }: R
 export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers {
   /** The latest answers. They show without waiting for the disk, and even if it is full. */
   let latest: Row[] = [];
-  /** What the file gave to the last few lookups, since each is made again after its search. */
+  /** What the file gave to the last few lookups, since a pan and a search make each again. */
   const looked = new Map<string, Row[]>();
 
   async function read(
@@ -81,8 +91,8 @@ export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers 
     },
 
     near(scope, circle) {
-      const { lat, radiusKm } = circle;
-      return read(NEAR, [scope, lat, radiusKm, lat, radiusKm], (rows) =>
+      const { radiusKm } = circle;
+      return read(NEAR, [scope, ...latitudesAround(circle)], (rows) =>
         rows
           .filter((row) => row.scope === scope && row.sizeKm !== null)
           .filter((row) => distanceKm(row, circle) < row.radiusKm + radiusKm)

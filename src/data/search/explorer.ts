@@ -2,7 +2,7 @@ import type { FilterSettings } from '@/core/filters';
 import { viewContains, type MapView } from '@/core/map/view';
 import type { MoveCause } from '@/core/map/view-tracker';
 import { fullQuestions, scopeOf } from '@/core/search/question';
-import { NO_RESULTS, type Allowance, type Results } from '@/core/search/results';
+import { type Allowance, type Results } from '@/core/search/results';
 import { targetOf, type PlaceSubject, type Subject } from '@/core/search/subject';
 
 import { createDisplay, type Display } from './display';
@@ -154,11 +154,9 @@ export function createExplorer(sources: Sources, initialFilters: FilterSettings)
     },
 
     openPlace(place) {
-      const subject: Subject = { ...place, kind: 'place' };
       clearTimeout(settle);
       zoomAtPlace = view?.zoom ?? 0;
-      display.set({ results: { ...NO_RESULTS, subject, allowance: 'everyTopic', loading: true } });
-      ask(subject, 'everyTopic');
+      ask({ ...place, kind: 'place' }, 'everyTopic');
     },
 
     closePlace() {

@@ -37,7 +37,7 @@ function listedFor(videos: VideoSummary[], selection: Selection | null): VideoSu
   return [...videos].sort((a, b) => rank(a) - rank(b));
 }
 
-export function ResultList(props: ListProps): ReactNode {
+export function ResultList({ scrolls, ...props }: ListProps & { scrolls: boolean }): ReactNode {
   const { results, selection } = props.state;
   const List = useIsWide() ? FlatList : (BottomSheetFlatList as unknown as typeof FlatList);
   const list = useRef<FlatList<VideoSummary>>(null);
@@ -67,7 +67,7 @@ export function ResultList(props: ListProps): ReactNode {
       maxToRenderPerBatch={5}
       // Its header opens dialogs, whose first tap it would otherwise take to close the keyboard.
       keyboardShouldPersistTaps="handled"
-      windowSize={3}
+      windowSize={scrolls ? 3 : 1}
     />
   );
 }

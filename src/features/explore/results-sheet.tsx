@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 
+import type { Results } from '@/core/search/results';
 import { targetOf } from '@/core/search/subject';
 import type { Explorer } from '@/data/search/explorer';
 import { useSettings } from '@/hooks/use-settings';
@@ -20,17 +21,13 @@ interface ResultsSheetProps {
   actions: MapActions;
 }
 
-/** Lists the area in view. With a place open it is the Place Sheet. */
-export function ResultsSheet({ explorer, layout, actions }: ResultsSheetProps): ReactNode {
+const SheetOf = memo(function SheetOf(props: ResultsSheetProps & { results: Results }): ReactNode {
+  const { results, explorer, layout, actions } = props;
   const { filters } = useSettings();
-  const latest = useExplored(explorer, 'results');
-  // After a pan the eye is on the map, so the pins don't wait for the cards.
-  const deferred = useDeferredValue(latest);
-  const results = latest.subject?.kind === 'area' ? deferred : latest;
   const opened = results.subject?.kind === 'place' ? results.subject : null;
   const state: SheetState = {
     results,
-    strayed: useExplored(explorer, 'strayed'),
+    strayed: useExplored(explorer, ({ strayed }) => strayed),
     selection: actions.selection,
     placeName: usePlaceName(opened && opened.place),
     radiusKm: opened ? targetOf(opened, filters).circle?.radiusKm : undefined,
@@ -60,7 +57,20 @@ export function ResultsSheet({ explorer, layout, actions }: ResultsSheetProps): 
         </SheetHeader>
       }
     >
-      <ResultList explorer={explorer} state={state} onShow={actions.show} />
+      <ResultList
+        explorer={explorer}
+        state={state}
+        onShow={actions.show}
+        scrolls={layout.isWide || coversMap}
+      />
     </Sheet>
   );
+});
+
+/** Lists the area in view. With a place open it is the Place Sheet. */
+export function ResultsSheet(props: ResultsSheetProps): ReactNode {
+  const latest = useExplored(props.explorer, ({ results }) => results);
+  // After a pan the eye is on the map, so the pins don't wait for the cards.
+  const deferred = useDeferredValue(latest);
+  return <SheetOf {...props} results={latest.subject?.kind === 'area' ? deferred : latest} />;
 }

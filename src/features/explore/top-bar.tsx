@@ -20,10 +20,27 @@ interface TopBarProps {
   onSearchArea: () => void;
 }
 
+function SearchAreaChip({
+  explorer,
+  onSearchArea,
+}: Pick<TopBarProps, 'explorer' | 'onSearchArea'>): ReactNode {
+  const styles = useStyles();
+  const isOffered = useExplored(explorer, ({ offersSearch }) => offersSearch);
+  if (!isOffered) return null;
+  return (
+    <Button
+      label="Search this area"
+      icon={RotateCw}
+      kind="plain"
+      onPress={onSearchArea}
+      style={styles.chip}
+    />
+  );
+}
+
 export function TopBar({ explorer, layout, tilesFailing, onSearchArea }: TopBarProps): ReactNode {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
-  const offersSearch = useExplored(explorer, 'offersSearch');
   const mapInSight = layout.isWide || layout.stop !== 'full';
   return (
     <View style={styles.bar}>
@@ -34,15 +51,7 @@ export function TopBar({ explorer, layout, tilesFailing, onSearchArea }: TopBarP
         <SearchPill explorer={explorer} />
         <OfflineBanner forced={tilesFailing} style={styles.banner} />
       </View>
-      {offersSearch && mapInSight && (
-        <Button
-          label="Search this area"
-          icon={RotateCw}
-          kind="plain"
-          onPress={onSearchArea}
-          style={styles.chip}
-        />
-      )}
+      {mapInSight && <SearchAreaChip explorer={explorer} onSearchArea={onSearchArea} />}
     </View>
   );
 }

@@ -43,9 +43,9 @@ export function useExplorer(): Explorer {
 }
 
 /** One part of the snapshot. The component is rendered again only when that part changes. */
-export function useExplored<Part extends keyof ExplorerSnapshot>(
+export function useExplored<Part>(
   explorer: Explorer,
-  part: Part,
-): ExplorerSnapshot[Part] {
-  return useSyncExternalStore(explorer.subscribe, () => explorer.getSnapshot()[part]);
+  select: (snapshot: ExplorerSnapshot) => Part,
+): Part {
+  return useSyncExternalStore(explorer.subscribe, () => select(explorer.getSnapshot()));
 }

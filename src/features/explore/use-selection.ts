@@ -15,7 +15,10 @@ export interface Selection {
 /** It lapses when the filters or the hidden channels change, since they may rule its videos out. */
 export function useSelection(): [Selection | null, (selection: Selection | null) => void] {
   const rules = JSON.stringify([useSettings().filters, useHiddenChannels().data?.length ?? 0]);
-  const [chosen, setChosen] = useState<{ selection: Selection | null; rules: string }>();
+  const [chosen, setChosen] = useState<{ selection: Selection; rules: string }>();
   if (chosen && chosen.rules !== rules) setChosen(undefined);
-  return [chosen?.selection ?? null, (selection) => setChosen({ selection, rules })];
+  return [
+    chosen?.selection ?? null,
+    (selection) => setChosen(selection ? { selection, rules } : undefined),
+  ];
 }

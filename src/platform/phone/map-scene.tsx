@@ -37,11 +37,10 @@ export const SourceLayers = memo(function SourceLayers({
   shape,
   scheme,
 }: SourceLayersProps): ReactElement {
-  const layers = sceneLayers(scheme).filter((layer) => layer.source === source);
   return (
     <ShapeSource id={source} shape={shape}>
       {/* A source hands its id only to its direct children. */}
-      {layers.map((layer) => {
+      {sceneLayers(source, scheme).map((layer) => {
         const Layer = LAYER_COMPONENTS[layer.type];
         return <Layer key={layer.id} id={layer.id} style={layerStyle(layer)} />;
       })}

@@ -6,8 +6,7 @@ import {
 } from 'maplibre-gl';
 
 import { ZOOM } from '@/core/map/fit';
-import type { Camera } from '@/core/map/view';
-import { MARKS_LAYER } from '@/platform/map-layers';
+import type { Camera, MapView } from '@/core/map/view';
 import type { MapReports } from '@/platform/use-map-reports';
 
 const WORKER_URL = '/vendor/maplibre/maplibre-gl-worker.mjs';
@@ -47,14 +46,15 @@ export function openMap(
   }
 }
 
+export function viewOf(map: MapLibre): MapView {
+  const { lat, lng } = map.getCenter();
+  // The container's own size could only be read after a layout.
+  const { width, height } = map.getCanvas().style;
+  return { lat, lng, zoom: map.getZoom(), width: parseFloat(width), height: parseFloat(height) };
+}
+
 export function reportGestures(map: MapLibre, reports: MapReports): void {
   const canvas = map.getCanvas();
-
-  function reportView(): void {
-    const { lat, lng } = map.getCenter();
-    const { clientWidth: width, clientHeight: height } = map.getContainer();
-    reports.view({ lat, lng, zoom: map.getZoom(), width, height });
-  }
 
   // A single notch of the wheel starts a move that names no event.
   map.on('wheel', () => {
@@ -62,7 +62,7 @@ export function reportGestures(map: MapLibre, reports: MapReports): void {
   });
   map.on('move', ({ originalEvent }) => {
     if (originalEvent) reports.steer('user');
-    reportView();
+    reports.view(viewOf(map));
   });
   let heldClick: ReturnType<typeof setTimeout> | undefined;
   map.on('click', ({ lngLat, originalEvent }) => {
@@ -76,7 +76,5 @@ export function reportGestures(map: MapLibre, reports: MapReports): void {
   canvas.addEventListener('keydown', ({ key, repeat }) => {
     if (key === 'Enter' && !repeat) reports.press(map.getCenter());
   });
-  map.on('mouseenter', MARKS_LAYER, () => canvas.style.setProperty('cursor', 'pointer'));
-  map.on('mouseleave', MARKS_LAYER, () => canvas.style.removeProperty('cursor'));
-  reportView();
+  reports.view(viewOf(map));
 }

@@ -3,6 +3,13 @@
   outline-offset: -3px;
 }
 
+.map-overlay {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  pointer-events: none;
+}
+
 /* The gap between a card and its pin still belongs to the map. */
 .maplibregl-map .maplibregl-marker {
   pointer-events: none;

@@ -3,6 +3,7 @@ import './map.css';
 
 import type { Map as MapLibre } from 'maplibre-gl';
 import {
+  useEffect,
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
@@ -19,10 +20,11 @@ import { useMapReports } from '@/platform/use-map-reports';
 import { FLIGHT_MS, type MapComponent, type MapProps, type MapStyles } from '@/ports/map';
 import { PALETTE } from '@/ui/palette';
 
+import { createBasemap, type Basemap } from './basemap';
 import { CardMarker } from './map-card';
 import { openMap, reportGestures } from './map-engine';
-import { supplyMarkImages } from './map-images';
-import { createPainter, type MapPainter } from './map-painter';
+import { createMarkLoader, type MarkBitmaps } from './map-images';
+import { createOverlay, type Overlay } from './map-overlay';
 
 const STREET_STYLES: MapStyles = {
   light: 'https://tiles.openfreemap.org/styles/bright',
@@ -50,19 +52,25 @@ function containerStyle({
   };
 }
 
-function WebMap({ ref, styles, ...props }: MapProps & { styles: MapStyles }): ReactElement {
+interface WebMapProps extends MapProps {
+  styles: MapStyles;
+  loadMarks: () => Promise<MarkBitmaps>;
+}
+
+function WebMap({ ref, styles, loadMarks, ...props }: WebMapProps): ReactElement {
   const { initialCamera, scene, scheme, cards, insets, embedded = false, online } = props;
   const reports = useMapReports(props);
   const container = useRef<HTMLDivElement>(null);
-  const engine = useRef<{ map: MapLibre; painter: MapPainter }>(null);
+  const engine = useRef<{ map: MapLibre; basemap: Basemap; paint: Overlay }>(null);
   const [opened, setOpened] = useState<MapLibre | null>();
+  const [bitmaps, setBitmaps] = useState<MarkBitmaps>();
+  const { trails } = scene;
 
   const open = useEffectEvent((element: HTMLElement) => {
     const map = openMap(element, initialCamera, embedded);
     if (!map) return null;
-    supplyMarkImages(map);
-    const painter = createPainter(map, styles, reports.basemap, { scene, scheme });
-    engine.current = { map, painter };
+    const basemap = createBasemap(map, styles, reports.basemap, { trails, scheme });
+    engine.current = { map, basemap, paint: createOverlay(map) };
     reportGestures(map, reports);
     return map;
   });
@@ -93,8 +101,15 @@ function WebMap({ ref, styles, ...props }: MapProps & { styles: MapStyles }): Re
     };
   }, []);
 
-  useLayoutEffect(() => engine.current?.painter.paint({ scene, scheme }), [scene, scheme]);
-  useBasemapRetry(reports.basemap, online, () => engine.current?.painter.retryBasemap());
+  useEffect(() => {
+    loadMarks().then(setBitmaps, reports.basemap.failed);
+  }, [loadMarks, reports, online]);
+
+  useLayoutEffect(() => {
+    if (bitmaps) engine.current?.paint({ scene, scheme, bitmaps });
+  }, [scene, scheme, bitmaps]);
+  useEffect(() => engine.current?.basemap.show({ trails, scheme }), [trails, scheme]);
+  useBasemapRetry(reports.basemap, online, () => engine.current?.basemap.retry());
 
   return (
     <MapFrame
@@ -110,7 +125,8 @@ function WebMap({ ref, styles, ...props }: MapProps & { styles: MapStyles }): Re
 }
 
 export function createWebMap(styles: MapStyles = STREET_STYLES): MapComponent {
+  const loadMarks = createMarkLoader();
   return function StyledMap(props) {
-    return <WebMap {...props} styles={styles} />;
+    return <WebMap {...props} styles={styles} loadMarks={loadMarks} />;
   };
 }
