@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { dragFinger } from '../support/finger';
 import { expect, test } from '../support/journey';
+import { button } from '../support/library';
 import {
   applyFilters,
   cardsOf,
@@ -28,7 +29,6 @@ const IN_TOWN = [
 ];
 const FURTHER_EAST = videosAround('east', kmFrom(TOWN, 10, 0), 5, { radiusKm: 1 });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const panEast = (page: Page, km: number) => panMap(page, -km * POINTS_PER_KM);
 
 test.use({
@@ -181,7 +181,7 @@ test.describe('with no access to location', () => {
     await expect(sheetTitled(page, 'Where to?')).toBeVisible();
     await button(page, 'Locate me').click();
     await expect(page.getByText(/To enable it, allow Location/)).toBeVisible();
-    await page.getByRole('button', { name: 'OK', exact: true }).click();
+    await button(page, 'OK').click();
 
     await test.step('the sheet goes to its three stops by drag and by button', async () => {
       const top = async () => Math.round((await sheetOf(page).boundingBox())!.y);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/journey';
+import { button } from '../support/library';
 import { cardsOf, sheetOf, tapMap } from '../support/map';
 
 const GAZETTEER = /gazetteer.*\.db/;
@@ -17,13 +18,12 @@ test.use({
 });
 
 const fieldOf = (page: Page) => page.getByRole('searchbox', { name: 'Search places' });
-const buttonOf = (page: Page, name: string) => page.getByRole('button', { name });
 const titleOf = (page: Page) => sheetOf(page).getByRole('heading');
 const suggestionsOf = (page: Page) =>
   page.getByRole('list', { name: 'Suggestions' }).getByRole('button');
 
 async function openSearch(page: Page) {
-  await buttonOf(page, 'Search places').click();
+  await button(page, 'Search places').click();
   await expect(fieldOf(page)).toBeFocused();
 }
 
@@ -56,7 +56,7 @@ test('suggestions need two characters and a pause of 300 ms, and Enter needs no 
     await page.keyboard.type(letter);
     await page.clock.runFor(299);
   }
-  await expect(buttonOf(page, 'Surprise me')).toBeVisible();
+  await expect(button(page, /^Surprise me/)).toBeVisible();
   expect(downloads).toBe(0);
 
   await page.clock.runFor(1);
@@ -99,7 +99,7 @@ test('a city and a country each cost one search of their size, and become recent
   expect(radii()[1]).toBeLessThan(400);
 
   await goTo(page, 'brazil');
-  await expect(buttonOf(page, 'Videos about Brazil')).toBeVisible();
+  await expect(button(page, 'Videos about Brazil')).toBeVisible();
   await expect.poll(() => radii()[2]).toBe(1000);
 
   await openSearch(page);
@@ -112,9 +112,9 @@ test('a city and a country each cost one search of their size, and become recent
   expect(radii()).toHaveLength(3);
 
   await openSearch(page);
-  await buttonOf(page, 'Surprise me').click();
+  await button(page, /^Surprise me/).click();
   await expect(titleOf(page)).not.toHaveText('Portugal');
-  await expect(buttonOf(page, 'Save place to Trail')).toBeVisible();
+  await expect(button(page, 'Save place to Trail')).toBeVisible();
 });
 
 test('a place with no tagged videos offers a search by name, and a tap is named', async ({
@@ -124,7 +124,7 @@ test('a place with no tagged videos offers a search by name, and a tap is named'
 }) => {
   await app.start();
   await goTo(page, 'hallstatt');
-  await buttonOf(page, 'Videos about Hallstatt').click();
+  await button(page, 'Videos about Hallstatt').click();
   await expect(titleOf(page)).toHaveText('Videos about Hallstatt');
   await expect(cardsOf(page)).toHaveText([/Hallstatt in winter/]);
   const [, byName, ...more] = youtube.requestsTo('search');
@@ -150,14 +150,14 @@ test('pasted coordinates and links open, or say what is wrong', async ({ app, pa
   await expect(page.getByText('No places found')).toBeVisible();
 
   await fieldOf(page).fill('48,8584 2,2945');
-  await buttonOf(page, '48.8584, 2.2945').click();
+  await button(page, /48\.8584, 2\.2945/).click();
   await expect(titleOf(page)).toHaveText('Near Eiffel Tower');
 
   await openSearch(page);
   await fieldOf(page).fill('look at youtu.be/lisbon00001?si=x&t=1m30s later');
-  await buttonOf(page, 'YouTube video Play from 0:01:30').click();
+  await button(page, 'YouTube video Play from 0:01:30').click();
   await expect(page).toHaveURL('/video/lisbon00001?t=90');
-  await buttonOf(page, 'Back').click();
+  await button(page, 'Back').click();
   await expect(titleOf(page)).toHaveText('Near Eiffel Tower');
 });
 
@@ -184,7 +184,7 @@ test('without the gazetteer, search says so and a position still finds videos', 
   await expect(fieldOf(page)).toHaveValue('Portland, ME');
 
   await page.context().unroute(GAZETTEER);
-  await buttonOf(page, 'Try again').click();
+  await button(page, 'Try again').click();
   await expect(suggestionsOf(page).first()).toHaveAccessibleName(
     'Portland City · Maine, United States',
   );

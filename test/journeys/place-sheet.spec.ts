@@ -1,10 +1,12 @@
-import type { Page } from '@playwright/test';
+import { CATEGORY_COLORS } from '@/ui/palette';
 
 import { expect, test } from '../support/journey';
+import { button } from '../support/library';
 import {
   applyFilters,
   cardsOf,
   expectOnMap,
+  markColors,
   pinCardsOf,
   sheetOf,
   sheetTitled,
@@ -29,10 +31,7 @@ const videos = [
   { id: 'east', title: 'East gate', ...kmFrom(FARO, 0.15, 0) },
 ];
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-
-// With no flights, a tap can't land on a moving map.
-test.use({ standIn: { videos }, contextOptions: { reducedMotion: 'reduce' } });
+test.use({ standIn: { videos } });
 
 test.describe('in Sintra', () => {
   test.use({
@@ -94,7 +93,7 @@ test.describe('in Sintra', () => {
     await test.step("a link carries its filters, and leaves the opener's own alone", async () => {
       await applyFilters(page, 'Food');
       await button(page, 'Share place').click();
-      await button(page, 'With these filters').click();
+      await button(page, /^With these filters/).click();
       await expect(page.getByText('Link copied')).toBeVisible();
       const [link] = (await page.evaluate(() => navigator.clipboard.readText())).match(
         /https:\S+/,
@@ -131,6 +130,7 @@ test('a cluster zooms in, and one that no zoom can split lists its videos', asyn
   await expectOnMap(page, '4 videos, marker with a 10 km radius');
   await tapMap(page);
   await expectOnMap(page, '3 videos, marker with a 10 km radius');
+  expect(await markColors(page)).toContain(CATEGORY_COLORS.travel);
 
   await test.step('a pin opens its card, and brings its row to the top', async () => {
     // Sooner, and the two taps would be a double tap.

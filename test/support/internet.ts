@@ -4,6 +4,7 @@ import { answerBasemap } from '../../dev/basemap/answer';
 import type { YouTubeStandIn } from '../../dev/youtube/service';
 import { thumbnailSvg } from '../../dev/youtube/thumbnail';
 import { embedPage, IFRAME_API_SCRIPT } from './iframe-player';
+import { thumbnailPng } from './thumbnails';
 
 interface SentRequest {
   url: string;
@@ -39,11 +40,12 @@ export async function standInForInternet(context: BrowserContext, youtube: YouTu
     requests.push({ url: request.url(), headers: request.headers(), body: request.postData() });
     const { hostname, pathname } = new URL(request.url());
     const [, section, videoId = ''] = pathname.split('/');
-    const send = (contentType: string, body: string) => route.fulfill({ contentType, body });
+    const send = (contentType: string, body: Buffer | string) =>
+      route.fulfill({ contentType, body });
 
     if (offline) return route.abort('internetdisconnected');
     if (hostname === 'www.googleapis.com') return answerFrom(youtube, route);
-    if (hostname === 'i.ytimg.com') return send('image/svg+xml', thumbnailSvg(videoId));
+    if (hostname === 'i.ytimg.com') return send('image/png', thumbnailPng(videoId));
     if (hostname === 'tiles.openfreemap.org' && !tilesFail) {
       return route.fulfill(await answerBasemap(request.url()));
     }

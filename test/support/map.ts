@@ -34,6 +34,22 @@ export async function tapMap(page: Page, x = 0, y = 0) {
   await page.touchscreen.tap(middle.x + x, middle.y + y);
 }
 
+/** The colours of the marks that are drawn at the middle, such as `#1F66C1`. */
+export async function markColors(page: Page) {
+  return page.locator('.map-overlay').evaluate(
+    (canvas: HTMLCanvasElement, { x, y }) => {
+      const { left, top } = canvas.getBoundingClientRect();
+      const square = [x - left - 14, y - top - 14, 28, 28].map(
+        (points) => points * devicePixelRatio,
+      );
+      const { data } = canvas.getContext('2d').getImageData(...square);
+      const pixels = new Uint8Array(data).toHex().toUpperCase().match(/.{8}/g);
+      return pixels.map((rgba) => `#${rgba.slice(0, 6)}`);
+    },
+    await middleOfMap(page),
+  );
+}
+
 export async function expectOnMap(page: Page, drawn: string) {
   await expect(mapOf(page)).toHaveAccessibleName(`Map, ${drawn}`);
 }

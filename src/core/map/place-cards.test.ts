@@ -32,6 +32,15 @@ test("the selected pin's card opens even where nothing fits", () => {
   expect(placeCards({ ...marksOf([pin]), selectedPin: pin }, VIEW, options)).toHaveLength(1);
 });
 
+test('while the map moves, a card stays as long as it fits, and no other opens', () => {
+  const pins = [pinAt('a', 100, 300), pinAt('b', 290, 640)];
+  const previous = placeCards(marksOf(pins.slice(0, 1)), VIEW, { insets });
+  const movingAt = (view) =>
+    spots(placeCards(marksOf(pins, [], view), view, { insets, previous, isMoving: true }));
+  expect(movingAt(VIEW)).toEqual(spots(previous));
+  expect(movingAt({ ...VIEW, ...at(195, 522) })).toEqual([]);
+});
+
 test('cards keep their pins and sides through a pan that brings a more popular video', () => {
   const pins = [pinAt('a', 100, 270), pinAt('b', 290, 640)];
   const previous = placeCards(marksOf(pins), VIEW, { insets });

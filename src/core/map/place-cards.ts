@@ -28,6 +28,8 @@ export interface CardOptions {
   controls?: readonly Rect[];
   /** The last answer. Its cards stay where they are for as long as they fit. */
   previous?: readonly PlacedCard[];
+  /** Then no card opens or changes sides, since it would be gone before it could be read. */
+  isMoving?: boolean;
 }
 
 interface Spot {
@@ -68,7 +70,7 @@ function leastHarmful(spots: Spot[]): Spot | undefined {
  * covers nothing. On a map too crowded for that, one card may still cover other pins.
  */
 export function placeCards(marks: Marks, view: MapView, options: CardOptions = {}): PlacedCard[] {
-  const { insets = NO_INSETS, controls = [], previous = [] } = options;
+  const { insets = NO_INSETS, controls = [], previous = [], isMoving = false } = options;
   const { pins, stops, marker, selectedPin } = marks;
   const free = freeArea(view, insets);
   const cardArea = Math.round(PIN_CARD_SIZE.width * PIN_CARD_SIZE.height);
@@ -84,12 +86,13 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
     const { id, lat, lng } = pin;
     const point = project(view, pin);
     const former = formerAnchors.get(id);
+    const anchors = former ? [former, ...(isMoving ? [] : CARD_ANCHORS)] : CARD_ANCHORS;
     const reach = grow(
       pinRect(point),
       Math.max(PIN_CARD_SIZE.width, PIN_CARD_SIZE.height) + 2 * SPACING,
     );
     const neighbours = markRects.filter((mark) => overlapArea(mark, reach) > 0);
-    return (former ? [former, ...CARD_ANCHORS] : CARD_ANCHORS).map((anchor) => {
+    return anchors.map((anchor) => {
       const rect = cardRect(point, anchor, PIN_CARD_SIZE);
       return {
         card: {
@@ -124,8 +127,9 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
   const hadCard = ({ id }: Pin): number => Number(formerAnchors.has(id));
   const views = ({ video }: Pin): number => video.viewCount ?? 0;
   const candidates = pins
-    .filter(({ count, first }) => count === 1 && first.id !== selectedPin?.id && isInSight(first))
+    .filter(({ count, first }) => count === 1 && first.id !== selectedPin?.id)
     .map(({ first }) => first)
+    .filter((pin) => (!isMoving || hadCard(pin)) && isInSight(pin))
     .sort((a, b) => hadCard(b) - hadCard(a) || views(b) - views(a))
     .slice(0, MAX_CANDIDATES);
 

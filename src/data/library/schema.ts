@@ -56,6 +56,7 @@ export const USER_MIGRATIONS: readonly Migration[] = [
       description TEXT
     )`,
     `CREATE INDEX VideoSummaryAge ON VideoSummary (fetchedAt)`,
+    `CREATE INDEX VideoSummaryPosition ON VideoSummary (videoId, lat, lng)`,
 
     `CREATE TABLE PlaylistRef (
       playlistId TEXT PRIMARY KEY,

@@ -59,6 +59,8 @@ export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers 
   /** What the file gave to the last few lookups, since a pan and a search make each again. */
   const looked = new Map<string, Row[]>();
 
+  const fresh = (row: Row): boolean => isFresh(row.createdAt, LIFETIME_MS.response, now());
+
   async function read(
     sql: string,
     params: SqlValue[],
@@ -66,8 +68,7 @@ export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers 
   ): Promise<Answer[]> {
     const answersAmong = (stored: Row[]): Answer[] => {
       const rows = new Map([...stored, ...latest].map((row) => [row.key, row])).values();
-      const fresh = [...rows].filter((row) => isFresh(row.createdAt, LIFETIME_MS.response, now()));
-      return choose(fresh).map(toAnswer);
+      return choose([...rows]).map(toAnswer);
     };
     const lookup = JSON.stringify(params);
     const seen = looked.get(lookup);
@@ -86,7 +87,9 @@ export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers 
   return {
     async get(key) {
       const sql = 'SELECT * FROM ApiCacheEntry WHERE key = ?';
-      const [answer] = await read(sql, [key], (rows) => rows.filter((row) => row.key === key));
+      const [answer] = await read(sql, [key], (rows) =>
+        rows.filter((row) => row.key === key && fresh(row)),
+      );
       return answer ?? null;
     },
 
@@ -95,7 +98,7 @@ export function createCachedAnswers(file: CacheFile, now: Clock): CachedAnswers 
       return read(NEAR, [scope, ...latitudesAround(circle)], (rows) =>
         rows
           .filter((row) => row.scope === scope && row.sizeKm !== null)
-          .filter((row) => distanceKm(row, circle) < row.radiusKm + radiusKm)
+          .filter((row) => distanceKm(row, circle) < row.radiusKm + radiusKm && fresh(row))
           .map((row) => ({ row, misfit: mismatch(row, circle) }))
           .sort((a, b) => a.misfit - b.misfit)
           .slice(0, MAX_ANSWERS_IN_VIEW)

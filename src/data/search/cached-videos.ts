@@ -32,6 +32,12 @@ export function createCachedVideos(file: CacheFile, now: Clock): CachedVideos {
 
   const fresh = (entry: Entry): boolean => isFresh(entry.createdAt, LIFETIME_MS.response, now());
 
+  function atHand(videoId: string): Entry | undefined {
+    const entry = memory.get(videoId);
+    if (!entry || fresh(entry)) return entry;
+    memory.delete(videoId);
+  }
+
   function remember(entries: Entry[]): void {
     for (const entry of entries) {
       memory.delete(entry.videoId);
@@ -61,21 +67,21 @@ export function createCachedVideos(file: CacheFile, now: Clock): CachedVideos {
 
   return {
     async get(videoIds) {
-      const atHand = videoIds.flatMap((videoId) => memory.get(videoId) ?? []).filter(fresh);
-      const idsAtHand = new Set(atHand.map(({ videoId }) => videoId));
-      const loaded = await load(videoIds.filter((videoId) => !idsAtHand.has(videoId)));
+      const entries: Entry[] = [];
+      const missing: string[] = [];
+      for (const videoId of videoIds) {
+        const entry = atHand(videoId);
+        if (entry) entries.push(entry);
+        else missing.push(videoId);
+      }
+      entries.push(...(await load(missing)).filter(fresh));
       // Details that arrived during the read are newer than what it found.
-      const entries = [...atHand, ...loaded]
-        .map((entry) => [memory.get(entry.videoId), entry].find((held) => held && fresh(held)))
-        .filter((entry) => entry !== undefined);
-      remember(entries);
-      return new Map(entries.map(({ videoId, video }) => [videoId, video]));
+      const newest = entries.map((entry) => memory.get(entry.videoId) ?? entry);
+      remember(newest);
+      return new Map(newest.map(({ videoId, video }) => [videoId, video]));
     },
 
-    isAtHand(videoId) {
-      const entry = memory.get(videoId);
-      return entry !== undefined && fresh(entry);
-    },
+    isAtHand: (videoId) => atHand(videoId) !== undefined,
 
     put(videos) {
       const createdAt = now();

@@ -23,8 +23,8 @@ interface Situation {
   ownsPins: boolean;
 }
 
-/** A view's circle reaches past its edges, so a move this small uncovers nothing unread. */
-const STILL_READ = 0.1;
+/** What is read for a view reaches well past its edges, so a move this small needs no more. */
+const STILL_READ = 0.25;
 
 export function createViewFollower(
   cache: SearchCache,

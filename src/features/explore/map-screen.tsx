@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { memo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/services';
@@ -16,7 +16,7 @@ import { useMapActions } from './use-map-actions';
 import { useMapLayout } from './use-map-layout';
 import { VideoMap } from './video-map';
 
-const MapWithSheet = memo(function MapWithSheet(): ReactNode {
+function MapWithSheet(): ReactNode {
   const { AdSlot } = useServices();
   const { adConsent } = useSettings();
   const explorer = useExplorer();
@@ -59,14 +59,14 @@ const MapWithSheet = memo(function MapWithSheet(): ReactNode {
       {AdSlot && <AdSlot personalised={adConsent === 'granted'} />}
     </View>
   );
-});
+}
 
 /** Under a screen that a link opened, no map is started until the user goes back to it. */
 export function MapScreen(): ReactNode {
   const isFocused = useIsFocused();
   const [wasShown, setWasShown] = useState(false);
   if (isFocused && !wasShown) setWasShown(true);
-  return wasShown && <MapWithSheet />;
+  return useMemo(() => wasShown && <MapWithSheet />, [wasShown]);
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 
 import type { Results } from '@/core/search/results';
 import { targetOf } from '@/core/search/subject';
@@ -21,7 +21,7 @@ interface ResultsSheetProps {
   actions: MapActions;
 }
 
-const SheetOf = memo(function SheetOf(props: ResultsSheetProps & { results: Results }): ReactNode {
+function SheetOf(props: ResultsSheetProps & { results: Results }): ReactNode {
   const { results, explorer, layout, actions } = props;
   const { filters } = useSettings();
   const opened = results.subject?.kind === 'place' ? results.subject : null;
@@ -65,12 +65,14 @@ const SheetOf = memo(function SheetOf(props: ResultsSheetProps & { results: Resu
       />
     </Sheet>
   );
-});
+}
 
 /** Lists the area in view. With a place open it is the Place Sheet. */
 export function ResultsSheet(props: ResultsSheetProps): ReactNode {
   const latest = useExplored(props.explorer, ({ results }) => results);
   // After a pan the eye is on the map, so the pins don't wait for the cards.
   const deferred = useDeferredValue(latest);
-  return <SheetOf {...props} results={latest.subject?.kind === 'area' ? deferred : latest} />;
+  const results = latest.subject?.kind === 'area' ? deferred : latest;
+  // Not `memo`: inside one, React 19.2 never updates an effect event.
+  return useMemo(() => <SheetOf {...props} results={results} />, [props, results]);
 }

@@ -8,6 +8,7 @@ import { viewContains, type Size } from '@/core/map/view';
 import type { ViewChange } from '@/core/map/view-tracker';
 import type { Explorer } from '@/data/search/explorer';
 import { useServices } from '@/hooks/services';
+import { useDebounced } from '@/hooks/use-debounced';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useMapScene, type MapContent } from '@/hooks/use-map-scene';
 import { useThrottledView } from '@/hooks/use-throttled-view';
@@ -27,6 +28,7 @@ interface VideoMapProps {
   onTilesFailingChange: (failing: boolean) => void;
 }
 
+const AT_REST_MS = 250;
 const CHIP: Size = { width: 200, height: 48 };
 const BUTTONS: Size = { width: 64, height: 116 };
 
@@ -57,10 +59,14 @@ function MovingMap({ content, camera, actions, insets, ...props }: MovingMapProp
   const { scene, marks } = useMapScene(view, content);
 
   const [place] = useState(createCardPlacer);
+  const [viewAtRest] = useDebounced(view, AT_REST_MS);
+  const isMoving = view !== viewAtRest;
   const cards = useMemo(() => {
-    const placed = view ? place(marks, view, { insets, controls: controlsOn(view, insets) }) : [];
+    const placed = view
+      ? place(marks, view, { insets, controls: controlsOn(view, insets), isMoving })
+      : [];
     return placed.map((card) => ({ ...card, element: <PinCard {...card.pin} /> }));
-  }, [place, marks, view, insets]);
+  }, [place, marks, view, insets, isMoving]);
 
   function viewChanged(change: ViewChange): void {
     onViewChange(change);

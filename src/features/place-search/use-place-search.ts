@@ -1,12 +1,13 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { FetchQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import * as v from 'valibot';
 
 import { parseInput, type ParsedInput } from '@/core/links/parse-input';
 import { unpackParam } from '@/core/route-param';
 import { useServices } from '@/hooks/services';
+import { useDebounced } from '@/hooks/use-debounced';
 import type { PlaceSuggestion } from '@/ports/place-search';
 
 import { leaveFor, leaveForSuggestion } from './leave-for';
@@ -37,13 +38,7 @@ export function usePlaceSearch(): PlaceSearchState {
   const queryClient = useQueryClient();
   const sharedName = unpackParam(v.string(), useLocalSearchParams().name) ?? '';
   const [typed, setTyped] = useState(sharedName);
-  const [settled, setSettled] = useState(sharedName);
-
-  useEffect(() => {
-    if (typed === settled) return;
-    const timer = setTimeout(() => setSettled(typed), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [typed, settled]);
+  const [settled, setSettled] = useDebounced(typed, DEBOUNCE_MS);
 
   const searchFor = (text: string): FetchQueryOptions<PlaceSuggestion[]> => ({
     queryKey: ['places', text],

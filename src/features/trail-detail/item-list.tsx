@@ -1,7 +1,7 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 
@@ -43,7 +43,8 @@ export function ItemList({ trail, onPlay, onShare }: ItemListProps): ReactNode {
   const { items } = edits;
   const menu = useItemMenu(edits);
   const { selected, select, listProps } = useListSelection(items);
-  const stops = useMemo(() => stopsOf(items), [items]);
+  // A dropped row doesn't wait for the map.
+  const stops = useDeferredValue(useMemo(() => stopsOf(items), [items]));
   const hasVideos = items.some(({ kind }) => kind === 'video');
   const reorderProps = useReorderProps(edits.move);
 
@@ -53,7 +54,7 @@ export function ItemList({ trail, onPlay, onShare }: ItemListProps): ReactNode {
         {...listProps}
         {...reorderProps}
         data={items}
-        initialNumToRender={6}
+        initialNumToRender={5}
         windowSize={5}
         contentContainerStyle={styles.list}
         ListEmptyComponent={NoItems}

@@ -54,7 +54,7 @@ export function useReorderProps(move: (from: number, to: number) => void): Reord
       () => Gesture.Pan().maxPointers(1).activeOffsetY(TAP_SLOP).failOffsetX(TAP_SLOP),
       [],
     ),
-    animationDuration: GLIDE_MS,
+    animationDuration: 0,
     keyExtractor: useCallback(({ id }: TrailItem) => `${id} ${resets}`, [resets]),
     onDragEnd: useCallback(
       (ended: Drop) => {

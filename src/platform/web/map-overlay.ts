@@ -16,6 +16,13 @@ interface Picture {
   bitmaps: MarkBitmaps;
 }
 
+const drawnParts = ({ scene, scheme, bitmaps }: Picture): unknown[] => [
+  scene.area,
+  scene.marks,
+  scheme,
+  bitmaps,
+];
+
 export type Overlay = (picture: Picture) => void;
 
 /**
@@ -50,8 +57,9 @@ export function createOverlay(map: MapLibre): Overlay {
   });
 
   return (next) => {
+    const before = picture && drawnParts(picture);
     picture = next;
-    draw();
+    if (drawnParts(next).some((part, index) => part !== before?.[index])) draw();
     basemap.ariaLabel = next.scene.summary;
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 
 import { embedUrl, FRAME_ATTRIBUTES, TIME_POLL_MS } from '@/platform/embed';
 import { useEmbedEvents } from '@/platform/use-embed-events';
@@ -34,7 +34,10 @@ export function createWebPlayer(): Player {
       },
     }));
 
+    // Making a frame holds the page up, so what stands around it is drawn first.
+    const isPageDrawn = useDeferredValue(true, false);
     useEffect(() => {
+      if (!isPageDrawn) return;
       const frame = createFrame(url);
       container.current?.append(frame);
       let attached: { destroy: () => void } | undefined;
@@ -65,7 +68,7 @@ export function createWebPlayer(): Player {
         attached?.destroy();
         frame.remove();
       };
-    }, [url, receive]);
+    }, [isPageDrawn, url, receive]);
 
     return <div ref={container} style={FILL} />;
   };
