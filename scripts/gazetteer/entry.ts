@@ -1,7 +1,7 @@
-import type { Spot } from '@/core/places/namesake';
+import type { Namesake } from '@/core/places/namesake';
 
 /** A place on its way from a source into the file. */
-export interface Entry extends Spot {
+export interface Entry extends Namesake {
   name: string;
   aliases: string[];
   /** Names that find it, but behind the places that they suit better. */

@@ -1,6 +1,6 @@
 import { distanceKm } from '@/core/geo';
 import { isArea } from '@/core/places/kinds';
-import { keyOf } from '@/core/places/words';
+import { nameKey } from '@/core/places/words';
 
 import type { Entry } from './entry';
 import { groupBy } from './group-by';
@@ -23,8 +23,8 @@ export function merge(known: Entry[], additions: Entry[]): Entry[] {
   // A town's other names include those of sights in it, which are places of their own.
   const keysOf = (entry: Entry): string[] =>
     isArea(entry.kind)
-      ? [entry.name, ...entry.aliases].map((name) => keyOf(name).replace(/ island$/, ''))
-      : [keyOf(entry.name)];
+      ? [entry.name, ...entry.aliases].map((name) => nameKey(name).replace(/ island$/, ''))
+      : [nameKey(entry.name)];
   const byKey = groupBy(
     known.flatMap((entry) => keysOf(entry).map((key) => ({ key, entry }))),
     ({ key }) => key,

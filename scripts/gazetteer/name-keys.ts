@@ -1,6 +1,6 @@
 import { fold } from '@/core/places/fold';
 import { isSettlement } from '@/core/places/kinds';
-import { isFiller, keyOf } from '@/core/places/words';
+import { isFiller, nameKey } from '@/core/places/words';
 import { NAME_FORM } from '@/data/places/schema';
 
 import { type Entry, initialsOf } from './entry';
@@ -9,7 +9,7 @@ import { type Entry, initialsOf } from './entry';
 function laterWordsOf(name: string): string[] {
   const spellings = new Set([name, name.replace(/\b([dl]|dell)['’]/gi, '$1 ')]);
   return [...spellings].flatMap((spelling) => {
-    const words = keyOf(spelling).split(' ');
+    const words = nameKey(spelling).split(' ');
     return words.flatMap((word, at) =>
       at === 0 || isFiller(word) ? [] : words.slice(at).join(' '),
     );
@@ -22,11 +22,11 @@ export function nameKeysOf({ name, aliases, minorNames = [], kind }: Entry): Map
   const add = (form: number, found: string[]): void => {
     for (const key of found) if (key !== '' && !keys.has(key)) keys.set(key, form);
   };
-  const own = keyOf(name);
-  const others = aliases.map(keyOf);
+  const own = nameKey(name);
+  const others = aliases.map(nameKey);
   const shortForms = [
     own.replace(/^the /, ''),
-    keyOf(name.replace(/ \(.*/, '')),
+    nameKey(name.replace(/ \(.*/, '')),
     ...aliases.filter((alias) => alias === initialsOf(name)).map(fold),
     // "Hull" is as much the name of Kingston upon Hull as "Frankfurt" is of Frankfurt am Main.
     ...others.filter((other) => isSettlement(kind) && ` ${own} `.includes(` ${other} `)),
@@ -36,7 +36,7 @@ export function nameKeysOf({ name, aliases, minorNames = [], kind }: Entry): Map
   // The code "MT" is not short for Mount.
   add(
     NAME_FORM.minor,
-    minorNames.map((minor) => (minor.includes(' ') ? keyOf(minor) : fold(minor))),
+    minorNames.map((minor) => (minor.includes(' ') ? nameKey(minor) : fold(minor))),
   );
   add(NAME_FORM.laterWords, [name, ...(kind === 'landmark' ? aliases : [])].flatMap(laterWordsOf));
   return keys;

@@ -1,5 +1,5 @@
 import type { PlaceKind } from '@/core/places/kinds';
-import { keyOf } from '@/core/places/words';
+import { nameKey } from '@/core/places/words';
 
 import { type Entry, fameOfPopulation, initialsOf } from './entry';
 import { readPackageFile } from './inputs';
@@ -45,12 +45,12 @@ export function readTowns(): Town[] {
 /** Jerusalem was once Salem, but whoever types that means a city still called so. */
 function demoteBorrowedNames(towns: Town[]): void {
   const cities = towns.filter(({ kind }) => kind === 'city');
-  const taken = new Set(cities.map(({ name }) => keyOf(name)));
+  const taken = new Set(cities.map(({ name }) => nameKey(name)));
   for (const city of cities) {
     // A name that starts the same way is only another spelling, as Odessa is of Odesa.
-    const start = keyOf(city.name).slice(0, 3);
+    const start = nameKey(city.name).slice(0, 3);
     const isBorrowed = (key: string): boolean => taken.has(key) && !key.startsWith(start);
-    const borrowed = city.aliases.filter((alias) => isBorrowed(keyOf(alias)));
+    const borrowed = city.aliases.filter((alias) => isBorrowed(nameKey(alias)));
     city.minorNames = borrowed;
     city.aliases = city.aliases.filter((alias) => !borrowed.includes(alias));
   }

@@ -54,7 +54,7 @@ export function Thumbnail({
 }
 
 /** `LIVE`, a duration, or nothing for a premiere. */
-export function lengthOf({ isLive, durationSec }: VideoSummary): string | null {
+export function lengthBadge({ isLive, durationSec }: VideoSummary): string | null {
   if (isLive) return 'LIVE';
   return durationSec === null ? null : formatDuration(durationSec);
 }
@@ -65,7 +65,7 @@ interface VideoThumbnailProps extends Pick<ThumbnailProps, 'width' | 'children'>
 
 export function VideoThumbnail({ video, width, children }: VideoThumbnailProps): ReactNode {
   const styles = useStyles();
-  const length = lengthOf(video);
+  const length = lengthBadge(video);
   return (
     <Thumbnail url={video.thumbnailUrl} width={width}>
       {length && (

@@ -9,7 +9,7 @@ import type { VideoMarks, VideoSummary } from '@/core/video';
 import { Card, type CardExtras } from './card';
 import { Icon } from './icon';
 import { space, themedStyles } from './theme';
-import { lengthOf, VideoThumbnail } from './thumbnail';
+import { lengthBadge, VideoThumbnail } from './thumbnail';
 
 /** Sits in a thumbnail's top right corner. */
 export function MarkBadges({ saved, watched }: Partial<VideoMarks>): ReactNode {
@@ -34,7 +34,7 @@ export function VideoCard({ video, saved, watched, ...extras }: VideoCardProps):
       title={video.title}
       detail={video.channelTitle}
       figure={video.viewCount === null ? null : formatViews(video.viewCount)}
-      badges={[lengthOf(video), saved && 'Saved', watched && 'Watched']}
+      badges={[lengthBadge(video), saved && 'Saved', watched && 'Watched']}
       picture={
         <VideoThumbnail video={video}>
           <MarkBadges saved={saved} watched={watched} />

@@ -5,7 +5,7 @@ import { LatLngSchema, type LatLng } from '@/core/geo';
 import type { SkipReason } from './skipped';
 
 /** Where a row is, or why it can't be a place. */
-export type Spot = LatLng | SkipReason;
+export type PositionOrReason = LatLng | SkipReason;
 
 /** One placemark, waypoint or feature, untidied. */
 export interface FileRow {
@@ -13,7 +13,7 @@ export interface FileRow {
   address?: string;
   notes?: string[];
   /** One for each of its geometries. */
-  spots: Spot[];
+  spots: PositionOrReason[];
 }
 
 /** What each reader makes of another app's file. */
@@ -30,7 +30,7 @@ function toDegrees(value: unknown): unknown {
   return DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
-export function spotAt(lat: unknown, lng: unknown): Spot {
+export function spotAt(lat: unknown, lng: unknown): PositionOrReason {
   if (!lat && !lng) return 'noPosition';
   const position = { lat: toDegrees(lat), lng: toDegrees(lng) };
   if (!v.is(LatLngSchema, position)) return 'badPosition';
@@ -38,6 +38,6 @@ export function spotAt(lat: unknown, lng: unknown): Spot {
   return position.lat === 0 && position.lng === 0 ? 'noPosition' : position;
 }
 
-export function isPosition(spot: Spot): spot is LatLng {
+export function isPosition(spot: PositionOrReason): spot is LatLng {
   return typeof spot !== 'string';
 }

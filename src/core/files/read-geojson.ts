@@ -3,7 +3,13 @@ import type { Place } from '@/core/place';
 
 import { descriptionToText } from './html-text';
 import { checkElementCount, checkPlaceCount } from './limits';
-import { isPosition, spotAt, type FileRow, type PlaceList, type Spot } from './place-list';
+import {
+  isPosition,
+  spotAt,
+  type FileRow,
+  type PlaceList,
+  type PositionOrReason,
+} from './place-list';
 
 type Fields = Map<string, unknown>;
 
@@ -93,11 +99,11 @@ function placeAt(link: string): Partial<Place> {
   }
 }
 
-function spotsOf(json: unknown): Spot[] {
+function spotsOf(json: unknown): PositionOrReason[] {
   const geometry = fieldsOf(json);
   const isCollection = typeOf(geometry) === 'geometrycollection';
   const parts = isCollection ? listOf(geometry.get('geometries')).map(fieldsOf) : [geometry];
-  return parts.flatMap((part): Spot | Spot[] => {
+  return parts.flatMap((part): PositionOrReason | PositionOrReason[] => {
     const type = typeOf(part);
     const coordinates = part.get('coordinates');
     if (type.endsWith('linestring')) return 'line';
@@ -108,6 +114,6 @@ function spotsOf(json: unknown): Spot[] {
   });
 }
 
-function pointAt(coordinates: unknown): Spot {
+function pointAt(coordinates: unknown): PositionOrReason {
   return Array.isArray(coordinates) ? spotAt(coordinates[1], coordinates[0]) : 'badPosition';
 }

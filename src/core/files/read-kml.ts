@@ -1,6 +1,6 @@
 import type { Element } from '@xmldom/xmldom';
 
-import { spotAt, type FileRow, type PlaceList, type Spot } from './place-list';
+import { spotAt, type FileRow, type PlaceList, type PositionOrReason } from './place-list';
 import { childrenOf, findAll, proseIn, textIn } from './xml-elements';
 
 const FEATURES = ['Placemark', 'NetworkLink', 'GroundOverlay', 'PhotoOverlay', 'ScreenOverlay'];
@@ -44,7 +44,7 @@ function columnsOf(placemark: Element): string[] {
   });
 }
 
-function toSpot(geometry: Element): Spot {
+function toSpot(geometry: Element): PositionOrReason {
   if (geometry.localName === 'Polygon') return 'area';
   if (geometry.localName !== 'Point') return 'line';
   // More than a longitude, a latitude and an altitude means decimal commas, which have no one reading.

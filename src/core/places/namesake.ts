@@ -11,7 +11,7 @@ const OUTSKIRTS_KM = 8;
 /** The fame that a place loses from its centre to its edge, so that twin cities each keep their own. */
 const FAME_LOST_AT_EDGE = 30;
 
-export interface Spot extends LatLng {
+export interface Namesake extends LatLng {
   kind: PlaceKind;
   /** About 30 for a village, 65 for a town of 100,000 and 105 for Paris. */
   fame: number;
@@ -24,23 +24,23 @@ interface Measured<T> {
   km: number;
 }
 
-function measure<T extends Spot>(point: LatLng, spots: T[]): Measured<T>[] {
+function measure<T extends Namesake>(point: LatLng, spots: T[]): Measured<T>[] {
   return spots.map((spot) => ({ spot, km: distanceKm(point, spot) }));
 }
 
-function standing({ spot, km }: Measured<Spot>): number {
+function standing({ spot, km }: Measured<Namesake>): number {
   return spot.fame - (FAME_LOST_AT_EDGE * km) / spot.reachKm;
 }
 
 /** Of the places that reach a point, the best known: Lisbon, not the parish whose centre is closer. */
-export function bestKnownAround<T extends Spot>(point: LatLng, spots: T[]): T | undefined {
+export function bestKnownAround<T extends Namesake>(point: LatLng, spots: T[]): T | undefined {
   return measure(point, spots)
     .filter(({ spot, km }) => km <= spot.reachKm)
     .sort((a, b) => standing(b) - standing(a))[0]?.spot;
 }
 
 /** The place that someone standing at a point would say they were near. */
-export function namesakeOf<T extends Spot>(point: LatLng, spots: T[]): T | undefined {
+export function namesakeOf<T extends Namesake>(point: LatLng, spots: T[]): T | undefined {
   const sights = spots.filter(({ kind }) => kind === 'landmark');
   const towns = spots.filter(({ kind }) => isSettlement(kind));
   const here = bestKnownAround(point, sights) ?? bestKnownAround(point, towns);

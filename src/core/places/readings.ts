@@ -1,12 +1,12 @@
 import { distanceKm } from '@/core/geo';
 
-import type { Spot } from './namesake';
+import type { Namesake } from './namesake';
 import { isDistinctive, isFiller, isGeneric, spellOut, wordsOf } from './words';
 
 /** How much of a name some words gave. */
 export const FIT = { start: 0, wholeWords: 1, exact: 2 } as const;
 
-export interface Match extends Omit<Spot, 'fame'> {
+export interface Match extends Omit<Namesake, 'fame'> {
   id: number;
   name: string;
   /** A first-level region has its own id here. */

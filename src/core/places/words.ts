@@ -36,7 +36,7 @@ export function spellOut(word: string): string {
 }
 
 /** What the gazetteer files a name under. */
-export function keyOf(name: string): string {
+export function nameKey(name: string): string {
   return wordsOf(name).map(spellOut).join(' ');
 }
 

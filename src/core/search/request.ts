@@ -28,7 +28,7 @@ export function circleParams({ lat, lng, radiusKm }: Circle): Record<string, str
   };
 }
 
-export function keyOf({ question, circle }: SearchRequest): string {
+export function requestKey({ question, circle }: SearchRequest): string {
   return [scopeOf(question), ...(circle ? Object.values(circleParams(circle)) : [])].join(' ');
 }
 

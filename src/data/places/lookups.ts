@@ -1,14 +1,14 @@
 import type { LatLng } from '@/core/geo';
 import { cellsAround, KM_PER_DEGREE, kmPerDegreeOfLongitude } from '@/core/places/grid';
 import { PLACE_KINDS } from '@/core/places/kinds';
-import { NEAR_KM, type Spot } from '@/core/places/namesake';
+import { NEAR_KM, type Namesake } from '@/core/places/namesake';
 import type { Match } from '@/core/places/readings';
 import type { Query } from '@/ports/sql';
 
 import { bestMatches, matches, ONE_PREFIX } from './ranking';
 import { NAME_FORM, UNITS_PER_DEGREE, UNITS_PER_KM } from './schema';
 
-export interface PlaceRow extends Spot {
+export interface PlaceRow extends Namesake {
   name: string;
   city: string | null;
   region: string | null;

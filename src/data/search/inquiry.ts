@@ -6,7 +6,7 @@ import {
   type Known,
 } from '@/core/search/known';
 import { panQuestion, type Question } from '@/core/search/question';
-import { keyOf } from '@/core/search/request';
+import { requestKey } from '@/core/search/request';
 import type { Allowance } from '@/core/search/results';
 import type { Target } from '@/core/search/subject';
 import { failureOf, type YouTubeFailure } from '@/core/youtube-failure';
@@ -49,7 +49,7 @@ export function createInquirer(sources: Sources): (inquiry: Inquiry) => Promise<
 
     function search(question: Question): Promise<void>[] {
       const request = { question, circle };
-      const isAnswered = answersOf(known).some(({ key }) => key === keyOf(request));
+      const isAnswered = answersOf(known).some(({ key }) => key === requestKey(request));
       return isAnswered ? [] : [searcher.search(request)];
     }
 

@@ -1,6 +1,6 @@
 import type { Known, KnownAnswer } from '@/core/search/known';
 import { broadQuestion, fullQuestions, scopeOf, type Question } from '@/core/search/question';
-import { keyOf, type Answer } from '@/core/search/request';
+import { requestKey, type Answer } from '@/core/search/request';
 import type { Target } from '@/core/search/subject';
 
 import type { SearchCache } from './cache';
@@ -12,7 +12,7 @@ export async function readKnown(cache: SearchCache, target: Target): Promise<Kno
 
   async function storedAnswers(question: Question): Promise<Answer[]> {
     if (circle) return cache.answers.near(scopeOf(question), circle);
-    const byName = await cache.answers.get(keyOf({ question, circle }));
+    const byName = await cache.answers.get(requestKey({ question, circle }));
     return byName ? [byName] : [];
   }
 

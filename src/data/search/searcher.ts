@@ -2,7 +2,7 @@ import type { Circle } from '@/core/geo';
 import { mismatch } from '@/core/search/circles';
 import type { KnownAnswer } from '@/core/search/known';
 import { scopeOf } from '@/core/search/question';
-import { keyOf, searchParams, type Answer, type SearchRequest } from '@/core/search/request';
+import { requestKey, searchParams, type Answer, type SearchRequest } from '@/core/search/request';
 
 import { fetchSummaries, notingPause, type Sources } from './summaries';
 
@@ -30,7 +30,7 @@ export function createSearcher(sources: Sources): Searcher {
     if (await cache.pause.get()) await cache.pause.set(null);
 
     cache.answers.put({
-      key: keyOf(request),
+      key: requestKey(request),
       scope: scopeOf(request.question),
       circle: request.circle,
       videoIds: [...new Set([...(soFar?.videoIds ?? []), ...items])],
@@ -42,7 +42,7 @@ export function createSearcher(sources: Sources): Searcher {
   }
 
   function once(request: SearchRequest, work: () => Promise<void>): Promise<void> {
-    const key = keyOf(request);
+    const key = requestKey(request);
     const done = underWay.get(key)?.done ?? work().finally(() => underWay.delete(key));
     underWay.set(key, { circle: request.circle, done });
     return done;

@@ -7,7 +7,7 @@ import type { Pin } from '@/core/map/pin';
 import { routes } from '@/core/routes';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
-import { lengthOf, VideoThumbnail } from '@/ui/thumbnail';
+import { lengthBadge, VideoThumbnail } from '@/ui/thumbnail';
 import { Touchable } from '@/ui/touchable';
 import { MarkBadges } from '@/ui/video-card';
 
@@ -19,7 +19,7 @@ const ONE_LINE = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 
 export const PinCard = memo(function PinCard({ video, saved, watched }: Pin): ReactNode {
   const styles = useStyles();
   const views = video.viewCount === null ? null : formatViews(video.viewCount);
-  const facts = [video.title, video.channelTitle, views, lengthOf(video)].filter(Boolean);
+  const facts = [video.title, video.channelTitle, views, lengthBadge(video)].filter(Boolean);
   return (
     <Touchable
       aria-label={`On the map: ${facts.join(', ')}`}
