@@ -2,7 +2,7 @@
 import '@rnmapbox/maps/setup-jest';
 import 'react-native-gesture-handler/jestSetup';
 
-import { cleanup } from '@testing-library/react-native/pure';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import { Asset } from 'expo-asset';
 import { Paths } from 'expo-file-system';
 import { pathToFileURL } from 'node:url';
@@ -75,4 +75,4 @@ beforeEach(() => {
 });
 
 // Testing Library's own clean-up yields first, and a list's timer could then fire outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
