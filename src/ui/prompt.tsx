@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
 import { messageFor } from '@/core/refusal';
 
@@ -27,6 +27,8 @@ export function usePrompt(options: PromptOptions): { form: ReactNode; requestClo
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const [isLeaving, setIsLeaving] = useState(false);
+  // A browser would put the caret before a note that is being edited.
+  const [firstSelection] = useState(Platform.select({ web: { start: initialText.length } }));
   const submit = useOnce(
     () => onSubmit(text).then(onClose),
     (failure) => setError(messageFor(failure, WRITE_FAILED)),
@@ -42,6 +44,7 @@ export function usePrompt(options: PromptOptions): { form: ReactNode; requestClo
     <>
       <TextField
         autoFocus
+        selection={firstSelection}
         submitBehavior={inputProps?.multiline ? 'newline' : 'submit'}
         onSubmitEditing={inputProps?.multiline ? undefined : submit}
         {...inputProps}

@@ -99,6 +99,10 @@ test('a Trail is arranged, played, backed up and deleted by keyboard', async ({ 
   await enter(page, 'Keep editing', 'Save');
   await expect(page.getByText('Go early')).toBeVisible();
   await expect(options).toBeFocused();
+  await enter(page, options, 'Edit note');
+  await answer(page, ', on foot');
+  await enter(page, 'Save');
+  await expect(button(page, /Note: Go early, on foot$/)).toBeVisible();
   await enter(page, options, 'Remove', 'Undo');
   await expectItems(page, [FADO, TRAM]);
 
@@ -108,9 +112,11 @@ test('a Trail is arranged, played, backed up and deleted by keyboard', async ({ 
     await expectItems(page, [FADO]);
     await button(page, `Options for ${FADO}`).press('Enter');
     await page.setViewportSize({ ...window, height: 320 });
-    const toast = (await page.getByRole('dialog').getByRole('alert').boundingBox())!;
-    const close = (await button(page, 'Close').boundingBox())!;
-    expect(close.y).toBeGreaterThan(toast.y + toast.height);
+    await expect(async () => {
+      const toast = (await page.getByRole('dialog').getByRole('alert').boundingBox())!;
+      const close = (await button(page, 'Close').boundingBox())!;
+      expect(close.y).toBeGreaterThan(toast.y + toast.height);
+    }).toPass({ timeout: 5000 });
     await page.keyboard.press('ControlOrMeta+z');
     await page.keyboard.press('Escape');
     await page.setViewportSize(window);
