@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { getTime } from 'date-fns/getTime';
 
 /** Milliseconds since 1970. Handed in, so that tests and benchmarks can move it. */
 export type Clock = () => number;
@@ -13,6 +13,6 @@ export const LIFETIME_MS = {
 
 /** A time in the future is stale too: the clock has moved, so its age is unknown. */
 export function isFresh(since: string | number, lifetimeMs: number, now: number): boolean {
-  const age = differenceInMilliseconds(now, since);
+  const age = now - getTime(since);
   return age >= 0 && age < lifetimeMs;
 }

@@ -1,4 +1,4 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import { useMemo, useState } from 'react';
 
 import { createClusterIndex } from '@/core/map/clusters';
@@ -21,7 +21,10 @@ const NONE: readonly never[] = [];
 /** Gives its last answer again while that is equal, so a map isn't sent what it already has. */
 function createMarkShaper(): typeof markShapes {
   let previous: Scene['marks'] | undefined;
-  return (marks) => (previous = replaceEqualDeep(previous, markShapes(marks)));
+  return (marks) => {
+    const shapes = markShapes(marks);
+    return (previous = previous && isEqual(previous, shapes) ? previous : shapes);
+  };
 }
 
 /** The `scene` for a map to draw, and the `marks` that `hitTest` and `placeCards` take. */

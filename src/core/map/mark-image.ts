@@ -27,7 +27,7 @@ export const MARK_PIXEL_RATIO = 3;
 
 /** In points. */
 export const PIN_RADIUS = 17;
-export const DIGIT_WIDTH = 8.5;
+const DIGIT_WIDTH = 8.5;
 
 /** How far up and to the right of its pin a cluster's count sits, in digit widths. */
 export const COUNT_OFFSET = 2;

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { toPins, type Pin } from '@/core/map/pin';
 import type { FoundVideo } from '@/core/search/narrow';
@@ -33,7 +33,10 @@ export function useMapContent(
     () => opened && (targetOf(opened, filters).circle ?? opened.place),
     [opened, filters],
   );
-  const pins = useMarkedPins(useExplored(explorer, (snapshot) => snapshot.pins));
+  const latest = useExplored(explorer, (snapshot) => snapshot.pins);
+  // With a place open the eye is on its sheet, so the cards don't wait for the pins.
+  const deferred = useDeferredValue(opened && latest);
+  const pins = useMarkedPins((opened && deferred) ?? latest);
   const [selectedPin] = useMarkedPins(selection?.kind === 'pin' ? selection.videos : NO_VIDEOS);
   return { pins, selectedPin, marker, trails: useTrailStops() };
 }

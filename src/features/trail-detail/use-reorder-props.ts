@@ -8,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { TrailItem } from '@/core/trail';
 
-const GLIDE_MS = 150;
+const REPORT_WAIT_MS = 100;
 
 /** The pan cancels any press once it starts, so it leaves a finger this much room to wobble. */
 const TAP_SLOP: [number, number] = [-10, 10];
@@ -19,8 +19,8 @@ type ReorderProps = Pick<
 >;
 
 /**
- * The list reports a drop when the row has glided into its slot, and never if it was let go exactly
- * on it. So a drop that goes unreported is finished here, with new keys to reset the shifted rows.
+ * The list never reports a row that was let go exactly on its slot. So a drop that goes unreported
+ * is finished here, with new keys to reset the shifted rows.
  */
 export function useReorderProps(move: (from: number, to: number) => void): ReorderProps {
   const [drop, setDrop] = useState<Drop | null>(null);
@@ -44,7 +44,7 @@ export function useReorderProps(move: (from: number, to: number) => void): Reord
   });
   useEffect(() => {
     if (!drop) return;
-    const timer = setTimeout(() => finishUnreported(drop), 3 * GLIDE_MS);
+    const timer = setTimeout(() => finishUnreported(drop), REPORT_WAIT_MS);
     return () => clearTimeout(timer);
   }, [drop]);
 
@@ -54,6 +54,7 @@ export function useReorderProps(move: (from: number, to: number) => void): Reord
       () => Gesture.Pan().maxPointers(1).activeOffsetY(TAP_SLOP).failOffsetX(TAP_SLOP),
       [],
     ),
+    // The list reports a drop only once the row has glided into its slot.
     animationDuration: 0,
     keyExtractor: useCallback(({ id }: TrailItem) => `${id} ${resets}`, [resets]),
     onDragEnd: useCallback(

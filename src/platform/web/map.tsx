@@ -3,6 +3,7 @@ import './map.css';
 
 import type { Map as MapLibre } from 'maplibre-gl';
 import {
+  useCallback,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -101,15 +102,20 @@ function WebMap({ ref, styles, loadMarks, ...props }: WebMapProps): ReactElement
     };
   }, []);
 
-  useEffect(() => {
-    loadMarks().then(setBitmaps, reports.basemap.failed);
-  }, [loadMarks, reports, online]);
+  const fetchMarks = useCallback(
+    () => void loadMarks().then(setBitmaps, reports.basemap.failed),
+    [loadMarks, reports],
+  );
+  useEffect(fetchMarks, [fetchMarks]);
 
   useLayoutEffect(() => {
     if (bitmaps) engine.current?.paint({ scene, scheme, bitmaps });
   }, [scene, scheme, bitmaps]);
   useEffect(() => engine.current?.basemap.show({ trails, scheme }), [trails, scheme]);
-  useBasemapRetry(reports.basemap, online, () => engine.current?.basemap.retry());
+  useBasemapRetry(reports.basemap, online, () => {
+    fetchMarks();
+    engine.current?.basemap.retry();
+  });
 
   return (
     <MapFrame
