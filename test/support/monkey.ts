@@ -70,6 +70,13 @@ function withinReach(selector: string) {
   });
 }
 
+/** Runs in the page. `history.back` would add to a Back that is under way, and could leave the app. */
+async function goBack() {
+  if (!navigation.canGoBack) return null;
+  await Promise.allSettled(Object.values(navigation.back()));
+  return '';
+}
+
 /** Gives a function that takes one random action, and resolves to its kind and its detail. */
 export function createMonkey(app: App, youtube: YouTubeStandIn, random: Random) {
   const { page } = app;
@@ -120,7 +127,7 @@ export function createMonkey(app: App, youtube: YouTubeStandIn, random: Random) 
           dragFinger(page, from, { x: to.x - from.x, y: to.y - from.y }),
         ),
     ],
-    back: [5, () => page.evaluate(() => (navigation.canGoBack ? (history.back(), '') : null))],
+    back: [5, () => page.evaluate(goBack)],
     link: [
       3,
       () =>
