@@ -54,6 +54,12 @@ export function activeFilterCount(filters: FilterSettings): number {
   return categories.length + others.filter(Boolean).length;
 }
 
+/** Whether any filter could rule out a video that lies within the circle. */
+export function narrowsResults(filters: FilterSettings): boolean {
+  const { radiusKm, order } = DEFAULT_FILTERS;
+  return activeFilterCount({ ...filters, radiusKm, order }) > 0;
+}
+
 /** The chosen chips after a press on one. All clears the others. */
 export function toggleCategory(chosen: readonly Category[], chip: Category | 'all'): Category[] {
   if (chip === 'all') return [];

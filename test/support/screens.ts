@@ -83,7 +83,7 @@ async function exploring({ app, youtube, reach }: Walk) {
   await button(page, 'Apply').click();
   await reach('place failed', "Couldn't reach YouTube");
   await button(page, 'Try again').click();
-  await reach('place empty', page.getByText(/^No videos/));
+  await reach('place empty', 'Nothing here matches these filters: Music');
   await app.goOffline();
   await reach('map offline', 'Offline — showing saved data');
 }

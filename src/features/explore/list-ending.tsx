@@ -3,9 +3,10 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { activeFilterCount } from '@/core/filters';
+import { activeFilterCount, narrowsResults, type FilterSettings } from '@/core/filters';
 import { routes } from '@/core/routes';
 import type { Results } from '@/core/search/results';
+import { describeFilters } from '@/core/search/wording';
 import { useSettings } from '@/hooks/use-settings';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
@@ -18,10 +19,13 @@ import type { ListProps } from './list-intro';
 import { SurpriseButton } from './places-to-start';
 import { isWorldView } from './sheet-words';
 
-function adviceFor({ subject, failure, answeredAt }: Results): string {
+function adviceFor({ subject, failure, answeredAt }: Results, own: FilterSettings): string {
   if (failure) return 'Areas that you searched today, your Trails and Recent still work.';
   if (!answeredAt && subject?.kind === 'place') return 'Its results are no longer in the cache.';
   if (!answeredAt) return 'Nothing is searched until you choose where.';
+  const filters = (subject?.kind === 'place' && subject.sharedFilters) || own;
+  if (narrowsResults(filters))
+    return `Nothing here matches these filters: ${describeFilters(filters)}.`;
   if (subject?.kind !== 'place') {
     return 'Only some videos are tagged with a position. Zoom out, or move towards a town.';
   }
@@ -56,6 +60,7 @@ function WaysOn({ explorer, state, onShow }: ListProps): ReactNode {
 
 /** What comes after the cards, or in their place: "Load more", skeletons, or what to try next. */
 export function ListEnding(props: ListProps): ReactNode {
+  const { filters } = useSettings();
   const { results, selection } = props.state;
   const { videos, loading, failure, allowance, hasMore } = results;
   const isPaging = allowance === 'nextPage';
@@ -67,7 +72,7 @@ export function ListEnding(props: ListProps): ReactNode {
     <View style={styles.ending}>
       {isEmpty && (
         <>
-          <Text color="quiet">{adviceFor(results)}</Text>
+          <Text color="quiet">{adviceFor(results, filters)}</Text>
           {!failure && <WaysOn {...props} />}
         </>
       )}
