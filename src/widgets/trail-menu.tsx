@@ -11,12 +11,12 @@ import { showToast, showWriteFailure } from '@/ui/toast';
 
 interface TrailMenuOptions {
   /** Shown between Rename and Delete. */
-  actions?: MenuAction[];
+  actions: (trail: Trail) => (MenuAction | false)[];
   onDeleted?: () => void;
 }
 
 /** A Trail's menu and the dialogs that it leads to. Render `dialog` anywhere in the screen. */
-export function useTrailMenu({ actions = [], onDeleted }: TrailMenuOptions = {}): {
+export function useTrailMenu({ actions, onDeleted }: TrailMenuOptions): {
   open: (trail: Trail) => void;
   dialog: ReactNode;
 } {
@@ -40,7 +40,7 @@ export function useTrailMenu({ actions = [], onDeleted }: TrailMenuOptions = {})
         title={trail.name}
         actions={[
           { title: 'Rename', icon: Pencil, onPress: () => show({ trail, step: 'rename' }) },
-          ...actions,
+          ...actions(trail),
           {
             title: 'Delete',
             icon: Trash,

@@ -129,6 +129,8 @@ test('a Trail is arranged by drag, swipe and menu, and stays so', async ({ app, 
   expect((await directions).url()).toContain('destination=38.713900,-9.133400');
 
   await button(page, 'Back').click();
+  await pick('Lisbon', 'Move earlier');
+  await expect(button(page, /\(\d\)$/)).toHaveText(['Lisbon (2)', 'Day trips (1)']);
   await page.getByRole('searchbox', { name: 'Search Trails' }).fill('estacao');
   await expect(button(page, /^Sintra by train.*In Day trips, Note: Leave from/)).toBeVisible();
 });

@@ -32,6 +32,17 @@ test('a new Trail whose items are refused is not created', async () => {
   expect(await trails.list()).toEqual([]);
 });
 
+test('Trails keep the order that they are moved to, and their items', async () => {
+  const { trails, db } = await openStores([]);
+  const [a, , c] = await trails.createAll([...'abc'].map((name) => ({ name, items: videos(2) })));
+  await trails.move(c.id, 0);
+  await trails.move(a.id, 2);
+  await db.query('VACUUM');
+  await trails.create({ name: 'new', items: [] });
+  const listed = (await trails.list()).map(({ name, itemCount }) => `${name} ${itemCount}`);
+  expect(listed).toEqual(['new 0', 'c 2', 'b 2', 'a 2']);
+});
+
 test('an item moves to a new Trail with its note, or stays where it was', async () => {
   const { trails, trailItems } = await openStores([]);
   const { id } = await trails.create({ name: 'Old', items: [{ ...video('a'), note: 'Go early' }] });

@@ -9,7 +9,7 @@ import type { EntryRow, VideoColumns } from './entry-rows';
 import { insertTrail, toRow, touchTrail, writeRows, type ItemRow } from './trail-rows';
 
 export interface TrailStore {
-  /** Newest first. */
+  /** A new Trail comes first, until the user moves it. */
   list: () => Promise<TrailOverview[]>;
   get: (trailId: string) => Promise<TrailWithItems | null>;
   /** A Trail and its items, in one transaction. */
@@ -17,6 +17,8 @@ export interface TrailStore {
   /** All of them, or none. */
   createAll: (drafts: readonly TrailDraft[]) => Promise<Trail[]>;
   rename: (trailId: string, name: string) => Promise<void>;
+  /** To this index of the list. */
+  move: (trailId: string, to: number) => Promise<void>;
   remove: (trailId: string) => Promise<void>;
 }
 
@@ -71,7 +73,7 @@ export function createTrailStore({ db, now, newId }: LibraryDependencies): Trail
     createAll: (drafts) =>
       db.write(async (query) => {
         const trails: Trail[] = [];
-        // Last first, so that the list, which is newest first, shows them in their own order.
+        // Last first, so that the list shows them in their own order.
         for (const draft of [...drafts].reverse()) trails.unshift(await create(query, draft));
         return trails;
       }),
@@ -80,6 +82,18 @@ export function createTrailStore({ db, now, newId }: LibraryDependencies): Trail
       db.write(async (query) => {
         await touchTrail(query, trailId, timestamp(now));
         await query('UPDATE Trail SET name = ? WHERE id = ?', [cleanTrailName(name), trailId]);
+      }),
+
+    move: (trailId, to) =>
+      db.write(async (query) => {
+        const sql = 'SELECT id FROM Trail WHERE id != ? ORDER BY rowid DESC';
+        const ids = (await query<Pick<Trail, 'id'>>(sql, [trailId])).map(({ id }) => id);
+        ids.splice(to, 0, trailId);
+        // The table's own order is the list's, last first. Its numbers are freed, then given again.
+        await query('UPDATE Trail SET rowid = -rowid');
+        await query('UPDATE Trail SET rowid = key + 1 FROM json_each(?) WHERE Trail.id = value', [
+          JSON.stringify(ids.reverse()),
+        ]);
       }),
 
     async remove(trailId) {

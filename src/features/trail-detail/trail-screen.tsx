@@ -29,11 +29,12 @@ function OpenTrail({ trail }: { trail: TrailWithItems }): ReactNode {
   const [isSharing, setIsSharing] = useState(false);
   const menu = useTrailMenu({
     onDeleted: showTrails,
-    actions: (['kml', 'gpx'] as const).map((format) => ({
-      title: `Export places as ${format.toUpperCase()}`,
-      icon: Download,
-      onPress: () => exportTrail(toTrailDraft(trail), format),
-    })),
+    actions: () =>
+      (['kml', 'gpx'] as const).map((format) => ({
+        title: `Export places as ${format.toUpperCase()}`,
+        icon: Download,
+        onPress: () => exportTrail(toTrailDraft(trail), format),
+      })),
   });
   useRefresh(trail.id, trail.items);
 

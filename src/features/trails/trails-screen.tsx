@@ -26,6 +26,7 @@ import { useTrailMenu } from '@/widgets/trail-menu';
 import { AddPlaylistDialog } from './add-playlist-dialog';
 import { TrailMatches } from './trail-matches';
 import { TrailTile } from './trail-tile';
+import { useMoveActions } from './use-move-actions';
 
 const MIN_TILE_WIDTH = 150;
 const MAX_COLUMNS = 3;
@@ -41,7 +42,7 @@ function NoTrails(): ReactNode {
 
 function TrailGrid(props: { trails: TrailOverview[]; onAddPlaylist: () => void }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const menu = useTrailMenu();
+  const menu = useTrailMenu({ actions: useMoveActions(props.trails) });
   const fitting = Math.floor(Math.min(width, size.column) / (MIN_TILE_WIDTH * fontScale));
   const columns = Math.max(1, Math.min(MAX_COLUMNS, fitting));
   return (
