@@ -10,9 +10,4 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-// Terser would take a third of a web build's time.
-config.transformer.minifierPath = require.resolve('./scripts/minify');
-// Below this size Metro shortens a module's own parameters, which esbuild does anyway.
-config.transformer.optimizationSizeLimit = 0;
-
 module.exports = config;

@@ -29,7 +29,9 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     // A page lives for seconds, too short for optimised code to repay its compiling.
-    launchOptions: chromiumWith('--js-flags=--no-maglev --no-turbofan --no-wasm-dynamic-tiering --no-wasm-tier-up'),
+    launchOptions: chromiumWith(
+      '--js-flags=--no-maglev --no-turbofan --no-wasm-dynamic-tiering --no-wasm-tier-up',
+    ),
   },
   webServer: {
     command: 'tsx test/support/serve-release.ts',

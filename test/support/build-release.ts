@@ -14,7 +14,6 @@ const INPUTS = [
   'public',
   'scripts/build-web.ts',
   'scripts/link-association.ts',
-  'scripts/minify.js',
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
