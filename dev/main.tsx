@@ -19,7 +19,7 @@ function App(): ReactElement {
     <SafeAreaProvider>
       <Root ports={ports} />
       <SchemeProvider>
-        <SampleStrip world={world} />
+        <SampleStrip world={world} sharing={ports.sharing} />
       </SchemeProvider>
     </SafeAreaProvider>
   );

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -6,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { youtubeUrls } from '@/core/youtube-urls';
+import type { Sharing } from '@/ports/sharing';
 import { CheckRow } from '@/ui/check-row';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
@@ -22,7 +22,12 @@ export const SWITCHES: { name: keyof Switches; title: string; detail: string }[]
   { name: 'adBanner', title: 'Ad banner', detail: "Fills the Map's ad slot" },
 ];
 
-export function SamplePanel({ world }: { world: SampleWorld }): ReactNode {
+export interface SampleProps {
+  world: SampleWorld;
+  sharing: Sharing;
+}
+
+export function SamplePanel({ world, sharing }: SampleProps): ReactNode {
   const styles = useStyles();
   const switches = useSwitches(world);
   const [hasRestarted, setHasRestarted] = useState(false);
@@ -34,7 +39,8 @@ export function SamplePanel({ world }: { world: SampleWorld }): ReactNode {
   }
 
   async function copy(playlistId: string): Promise<void> {
-    if (await setStringAsync(youtubeUrls.playlist(playlistId))) setCopiedId(playlistId);
+    const outcome = await sharing.shareText(youtubeUrls.playlist(playlistId));
+    if (outcome === 'copied') setCopiedId(playlistId);
   }
 
   return (

@@ -10,14 +10,14 @@ import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-import { SamplePanel, SWITCHES } from './sample-panel';
-import { useSwitches, type SampleWorld } from './sample-world';
+import { SamplePanel, SWITCHES, type SampleProps } from './sample-panel';
+import { useSwitches } from './sample-world';
 
 /** Marks the dev entry. Open or shut it takes room under the app, so it covers nothing. */
-export function SampleStrip({ world }: { world: SampleWorld }): ReactNode {
+export function SampleStrip(props: SampleProps): ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const switches = useSwitches(world);
+  const switches = useSwitches(props.world);
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.drawer}>
       <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.strip}>
@@ -30,7 +30,7 @@ export function SampleStrip({ world }: { world: SampleWorld }): ReactNode {
         </Text>
         <Icon of={isOpen ? ChevronDown : ChevronUp} size={14} color="accent" />
       </Touchable>
-      {isOpen && <SamplePanel world={world} />}
+      {isOpen && <SamplePanel {...props} />}
     </SafeAreaView>
   );
 }
