@@ -186,7 +186,10 @@ test.describe('with no access to location', () => {
     await test.step('the sheet goes to its three stops by drag and by button', async () => {
       const top = async () => Math.round((await sheetOf(page).boundingBox())!.y);
       const half = await top();
-      await dragFinger(page, { x: 200, y: half + 20 }, { x: 0, y: -400 });
+      await dragFinger(page, { x: 200, y: half + 20 }, { x: 0, y: 320 });
+      await button(page, 'Expand the list').click();
+      await expect.poll(top).toBe(half);
+      await dragFinger(page, { x: 200, y: half + 60 }, { x: 0, y: -half - 55 });
       await expect.poll(top).toBeLessThan(100);
       await button(page, 'Collapse the list').click();
       await expect(button(page, 'Surprise me')).not.toBeInViewport();

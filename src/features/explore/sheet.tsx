@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/icon-button';
 import { floating, radius, size, space, themedStyles } from '@/ui/theme';
 
+import { DragFinisher } from './drag-finisher';
 import { SHEET_STOPS, type MapLayout } from './use-map-layout';
 
 interface SheetProps {
@@ -75,6 +76,7 @@ export function Sheet({ layout, header, children }: SheetProps): ReactNode {
         handleComponent={null}
         backgroundComponent={Background}
       >
+        <DragFinisher />
         <View
           role="region"
           aria-label="Results"
