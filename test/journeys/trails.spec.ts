@@ -77,6 +77,8 @@ test('a Trail is arranged by drag, swipe and menu, and stays so', async ({ app, 
     const [first, third] = [await middleOf(handles.nth(0)), await middleOf(handles.nth(2))];
     await dragFinger(page, third, { x: 0, y: first.y - third.y - 10 });
     await expectItems(page, [SINTRA, TRAM, FADO]);
+    const isFaded = (row: Element) => row.closest('[style*="opacity: 0."]') !== null;
+    expect(await page.getByText(FADO).evaluate(isFaded)).toBe(false);
     for (const leave of [() => button(page, 'Back').click(), () => app.relaunch('/trails')]) {
       await leave();
       await button(page, 'Lisbon (3)').click();

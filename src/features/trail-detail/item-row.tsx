@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, useRef, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { titleOf } from '@/core/entry';
 import type { TrailItem } from '@/core/trail';
@@ -27,6 +27,8 @@ function DragHandle(): ReactNode {
       aria-label="Drag to reorder"
       onStartShouldSetResponder={() => true}
       onResponderGrant={() => drag()}
+      // Or the list takes the touch as it scrolls, and never hears the end of it.
+      onResponderTerminationRequest={() => false}
       style={styles.handle}
     >
       <Icon of={Equal} size={22} color="outline" />
@@ -58,6 +60,7 @@ interface ItemRowProps {
 
 export const ItemRow = memo(function ItemRow({ item, onMenu, onRemove, ...card }: ItemRowProps) {
   const styles = useStyles();
+  const isDragged = useIsActive();
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse ends its swipe with a click on the card.
   const isSwiping = useRef(false);
@@ -81,6 +84,7 @@ export const ItemRow = memo(function ItemRow({ item, onMenu, onRemove, ...card }
     >
       <EntryCard
         {...card}
+        selected={card.selected || isDragged}
         entry={item}
         note={item.note}
         remark={item.kind === 'video' && item.state === 'ended' ? 'Stream ended' : null}

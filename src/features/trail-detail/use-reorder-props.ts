@@ -13,9 +13,18 @@ const REPORT_WAIT_MS = 100;
 /** The pan cancels any press once it starts, so it leaves a finger this much room to wobble. */
 const TAP_SLOP: [number, number] = [-10, 10];
 
+/** The list's own fade would outlast a drop, and stay on the row that takes the old slot. */
+const UNANIMATED = { opacity: 1, transform: [] };
+
 type ReorderProps = Pick<
   ReorderableListProps<TrailItem>,
-  'panGesture' | 'animationDuration' | 'keyExtractor' | 'onDragEnd' | 'onReorder'
+  | 'panGesture'
+  | 'animationDuration'
+  | 'cellAnimations'
+  | 'shouldUpdateActiveItem'
+  | 'keyExtractor'
+  | 'onDragEnd'
+  | 'onReorder'
 >;
 
 /**
@@ -56,6 +65,8 @@ export function useReorderProps(move: (from: number, to: number) => void): Reord
     ),
     // The list reports a drop only once the row has glided into its slot.
     animationDuration: 0,
+    cellAnimations: UNANIMATED,
+    shouldUpdateActiveItem: true,
     keyExtractor: useCallback(({ id }: TrailItem) => `${id} ${resets}`, [resets]),
     onDragEnd: useCallback(
       (ended: Drop) => {
