@@ -73,7 +73,7 @@ export const MARKS: Record<string, Drawing> = {
   'count-wide': countBadge(40),
   stop: { side: 40, body: disc(14, accent) },
   saved: badge(-12.5, accent, icon(lucide.Bookmark, 9, { fill: '#fff' })),
-  watched: badge(12.5, ink, icon(lucide.Check, 9, { weight: 4 })),
+  watched: badge(12.5, ink, icon(lucide.Eye, 10, { weight: 3 })),
   selected: {
     side: 50,
     body: `<circle r="24" fill="${GLOW}" opacity="0.35"/><circle r="19" fill="${accent}"/>`,

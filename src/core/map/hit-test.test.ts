@@ -13,6 +13,12 @@ test('a press takes the nearest pin within reach, and otherwise the ground', () 
   expect(hitTest(at(145, 130), marks, VIEW)).toEqual({ kind: 'ground', position: at(145, 130) });
 });
 
+test('a press on the marker’s head is not one on the ground beyond it', () => {
+  const marks = { ...marksOf([pinAt('a', 100, 100)]), marker: at(100, 100) };
+  expect(hitTest(at(100, 72), marks, VIEW).kind).toBe('marker');
+  expect(hitTest(at(100, 95), marks, VIEW).kind).toBe('pin');
+});
+
 test.each([2, 12, 18])('30 videos on one coordinate are all listed at zoom %d', (zoom) => {
   const view = { ...VIEW, zoom };
   const pins = stack(30);

@@ -2,9 +2,9 @@ import type { LatLng } from '@/core/geo';
 
 import type { Group } from './clusters';
 import { fitPoints, NO_INSETS, ZOOM, type Insets } from './fit';
-import type { Marks, Stop } from './marks';
+import { markerHead, type Marks, type Stop } from './marks';
 import type { Pin } from './pin';
-import { pointsApart, type Camera, type MapView } from './view';
+import { pointsApart, unproject, type Camera, type MapView } from './view';
 
 export type Hit<S extends Stop = Stop> =
   | { kind: 'pin'; pin: Pin }
@@ -13,6 +13,7 @@ export type Hit<S extends Stop = Stop> =
   /** Videos so close together that no zoom can split them. */
   | { kind: 'stack'; pins: Pin[]; position: LatLng }
   | { kind: 'stop'; stop: S }
+  | { kind: 'marker' }
   | { kind: 'ground'; position: LatLng };
 
 /** In points, which makes each target 48 across. */
@@ -32,7 +33,7 @@ function openGroup(group: Group<Pin>, view: MapView, insets: Insets): Hit<never>
 /** What a press means: the nearest mark within a thumb's reach, or else the ground. */
 export function hitTest<S extends Stop>(
   press: LatLng,
-  { pins, stops, selectedPin, currentStop }: Marks<S>,
+  { pins, stops, selectedPin, currentStop, marker }: Marks<S>,
   view: MapView,
   insets = NO_INSETS,
 ): Hit<S> {
@@ -46,6 +47,7 @@ export function hitTest<S extends Stop>(
     resolve = hit;
   };
 
+  if (marker) consider(unproject(view, markerHead(view, marker)), () => ({ kind: 'marker' }));
   for (const group of pins) consider(group, () => openGroup(group, view, insets));
   for (const { first: stop } of stops) consider(stop, () => ({ kind: 'stop', stop }));
   if (currentStop) consider(currentStop, () => ({ kind: 'stop', stop: currentStop }));

@@ -27,6 +27,8 @@ export const MARK_PIXEL_RATIO = 3;
 
 /** In points. */
 export const PIN_RADIUS = 17;
+/** From the marker's tip up to the middle of its head. */
+export const MARKER_HEAD = 25;
 const DIGIT_WIDTH = 8.5;
 
 /** How far up and to the right of its pin a cluster's count sits, in digit widths. */

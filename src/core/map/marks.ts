@@ -2,9 +2,11 @@ import type { LatLng } from '@/core/geo';
 
 import type { Group } from './clusters';
 import { collection, pointFeature } from './geojson';
-import { COUNT_OFFSET, type Digit, type MarkImage, type Sprite } from './mark-image';
+import { COUNT_OFFSET, MARKER_HEAD, type Digit, type MarkImage, type Sprite } from './mark-image';
+import type { Point } from './mercator';
 import type { Pin } from './pin';
 import type { Scene } from './scene';
+import { project, type MapView } from './view';
 
 /** A Trail's item on the map. Its number is its row's, so unlocated rows leave gaps. */
 export interface Stop extends LatLng {
@@ -57,6 +59,12 @@ function stopSprites({ number }: Stop, scale = 1): Sprite[] {
   return [sprite('stop', scale), ...numeral(number, number < 100 ? scale : scale * 0.8)];
 }
 
+/** The marker stands on its position, where a pin is centred on its own. */
+export function markerHead(view: MapView, marker: LatLng): Point {
+  const { x, y } = project(view, marker);
+  return { x, y: y - MARKER_HEAD };
+}
+
 /** Later features are drawn over earlier ones. */
 export function markShapes(marks: Marks): Scene['marks'] {
   const { pins, stops, selectedPin, currentStop, marker } = marks;
@@ -65,8 +73,8 @@ export function markShapes(marks: Marks): Scene['marks'] {
     shapes.features.push(...sprites.map((each) => pointFeature(position, each)));
   };
 
-  for (const group of pins) draw(group, groupSprites(group));
   if (marker) draw(marker, [sprite('marker')]);
+  for (const group of pins) draw(group, groupSprites(group));
   const lastFirst = stops.map(({ first }) => first).sort((a, b) => b.number - a.number);
   for (const stop of lastFirst) draw(stop, stopSprites(stop));
   if (currentStop) draw(currentStop, [sprite('selected'), ...stopSprites(currentStop, EMPHASIS)]);

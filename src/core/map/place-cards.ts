@@ -8,7 +8,7 @@ import {
   type Rect,
 } from './card-spots';
 import { NO_INSETS, type Insets } from './fit';
-import type { Marks } from './marks';
+import { markerHead, type Marks } from './marks';
 import { clamp } from './mercator';
 import type { Pin } from './pin';
 import { project, viewContains, type MapView, type Size } from './view';
@@ -44,6 +44,8 @@ const MAX_CARDS = 5;
 const MAX_SHARE_OF_MAP = 0.35;
 /** Keeps placing linear in the number of pins. */
 const MAX_CANDIDATES = 24;
+/** Where a card must open, being cut off is this much worse than touching a control. */
+const CUT_OFF_WEIGHT = 4;
 const SPACING = 8;
 /** The map provider's logo and attribution, at the bottom left of the free map. */
 const CREDITS: Size = { width: 300, height: 32 };
@@ -79,8 +81,7 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
   const markRects = [...pins, ...stops].map((mark) => pinRect(project(view, mark)));
   const credits = { ...CREDITS, x: insets.left, y: view.height - insets.bottom - CREDITS.height };
   const taken = [...controls, credits];
-  // The marker stands on its point, where a pin is centred on its own.
-  if (marker) taken.push(grow(pinRect(project(view, marker)), 20));
+  if (marker) taken.push(pinRect(markerHead(view, marker)), pinRect(project(view, marker)));
 
   function spotsFor(pin: Pin): Spot[] {
     const { id, lat, lng } = pin;
@@ -103,7 +104,7 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
           box: cardBox(anchor, PIN_CARD_SIZE),
           rect,
         },
-        clash: cardArea - overlapArea(rect, free) + totalOverlap(rect, taken),
+        clash: CUT_OFF_WEIGHT * (cardArea - overlapArea(rect, free)) + totalOverlap(rect, taken),
         hidden: totalOverlap(rect, neighbours),
       };
     });

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatViews } from '@/core/format';
+import type { Point } from '@/core/map/mercator';
 import type { Pin } from '@/core/map/pin';
 import { routes } from '@/core/routes';
 import { Text } from '@/ui/text';
@@ -16,7 +17,8 @@ import { onMap } from './on-map';
 /** Placing a card needs its size beforehand, so its text doesn't grow. The list has it full size. */
 const ONE_LINE = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
 
-export const PinCard = memo(function PinCard({ video, saved, watched }: Pin): ReactNode {
+export const PinCard = memo(function PinCard(props: Pin & { anchor: Point }): ReactNode {
+  const { video, saved, watched, anchor } = props;
   const styles = useStyles();
   const views = video.viewCount === null ? null : formatViews(video.viewCount);
   const facts = [video.title, video.channelTitle, views, lengthBadge(video)].filter(Boolean);
@@ -26,6 +28,7 @@ export const PinCard = memo(function PinCard({ video, saved, watched }: Pin): Re
       onPress={() => router.navigate(routes.video(video.videoId))}
       style={styles.card}
     >
+      <View style={[styles.pointer, { left: `${100 * anchor.x}%`, top: `${100 * anchor.y}%` }]} />
       <VideoThumbnail video={video} width="100%">
         <MarkBadges saved={saved} watched={watched} />
       </VideoThumbnail>
@@ -52,6 +55,15 @@ const useStyles = themedStyles((colors) => ({
     flex: 1,
     padding: space.xs,
     borderRadius: radius.control,
+  },
+  // A turned square on the edge that faces the pin.
+  pointer: {
+    position: 'absolute',
+    width: space.md,
+    height: space.md,
+    margin: -space.md / 2,
+    transform: [{ rotate: '45deg' }],
+    backgroundColor: colors.ground,
   },
   words: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, paddingTop: space.xs },
   title: { fontSize: 12, lineHeight: 16, fontWeight: '600' },

@@ -65,7 +65,10 @@ function MovingMap({ content, camera, actions, insets, ...props }: MovingMapProp
     const placed = view
       ? place(marks, view, { insets, controls: controlsOn(view, insets), isMoving })
       : [];
-    return placed.map((card) => ({ ...card, element: <PinCard {...card.pin} /> }));
+    return placed.map((card) => ({
+      ...card,
+      element: <PinCard {...card.pin} anchor={card.anchor} />,
+    }));
   }, [place, marks, view, insets, isMoving]);
 
   function viewChanged(change: ViewChange): void {
