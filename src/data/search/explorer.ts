@@ -26,6 +26,8 @@ export interface Explorer extends Pick<Display, 'subscribe' | 'getSnapshot'> {
   searchThisArea: () => void;
   openPlace: (place: Omit<PlaceSubject, 'kind'>) => void;
   closePlace: () => void;
+  /** As last asked for, which the snapshot shows a moment later. */
+  openedPlace: () => PlaceSubject | null;
   loadMore: () => void;
   /** Makes the latest request again, if it failed. */
   retry: () => void;
@@ -167,6 +169,7 @@ export function createExplorer(sources: Sources, initialFilters: FilterSettings)
       if (latest && !results().loading) ask(latest.subject, 'nextPage');
     },
 
+    openedPlace,
     retry,
     refresh,
 

@@ -5,13 +5,14 @@ import { FlatList } from 'react-native';
 
 import { isLocated } from '@/core/geo';
 import { routes } from '@/core/routes';
+import type { Results } from '@/core/search/results';
 import type { VideoMarks, VideoSummary } from '@/core/video';
 import { useVideoMarks } from '@/hooks/use-video-marks';
-import { useIsWide } from '@/ui/theme';
 import { VideoCard } from '@/ui/video-card';
 
 import { ListEnding } from './list-ending';
 import { ListIntro, type ListProps } from './list-intro';
+import type { MapLayout } from './use-map-layout';
 import type { Selection } from './use-selection';
 
 interface ResultCardProps extends Partial<VideoMarks> {
@@ -30,18 +31,19 @@ const ResultCard = memo(function ResultCard(props: ResultCardProps): ReactNode {
 });
 
 /** A selected pin's card comes first, since a sheet that is half open doesn't scroll. */
-function listedFor(videos: VideoSummary[], selection: Selection | null): VideoSummary[] {
+function listedFor({ videos, subject }: Results, selection: Selection | null): VideoSummary[] {
   if (selection?.kind !== 'pin') return selection?.videos ?? videos;
-  const rank = ({ videoId }: VideoSummary): number =>
-    Number(videoId !== selection.videos[0]?.videoId);
-  return [...videos].sort((a, b) => rank(a) - rank(b));
+  const others = videos.filter(({ videoId }) => videoId !== selection.videos[0]?.videoId);
+  // "Show on map" can bring a video from anywhere, which mustn't pass for one of this place's.
+  const isStranger = subject?.kind === 'place' && others.length === videos.length;
+  return isStranger ? videos : [...selection.videos, ...others];
 }
 
-export function ResultList({ scrolls, ...props }: ListProps & { scrolls: boolean }): ReactNode {
+export function ResultList({ layout, ...props }: ListProps & { layout: MapLayout }): ReactNode {
   const { results, selection } = props.state;
-  const List = useIsWide() ? FlatList : (BottomSheetFlatList as unknown as typeof FlatList);
+  const List = layout.isWide ? FlatList : (BottomSheetFlatList as unknown as typeof FlatList);
   const list = useRef<FlatList<VideoSummary>>(null);
-  const videos = useMemo(() => listedFor(results.videos, selection), [results.videos, selection]);
+  const videos = useMemo(() => listedFor(results, selection), [results, selection]);
   const marks = useVideoMarks(videos.map(({ videoId }) => videoId));
   const selectedId = selection?.kind === 'pin' && selection.videos[0]?.videoId;
 
@@ -67,7 +69,7 @@ export function ResultList({ scrolls, ...props }: ListProps & { scrolls: boolean
       maxToRenderPerBatch={5}
       // Its header opens dialogs, whose first tap it would otherwise take to close the keyboard.
       keyboardShouldPersistTaps="handled"
-      windowSize={scrolls ? 3 : 1}
+      windowSize={layout.isWide || layout.stop === 'full' ? 3 : 1}
     />
   );
 }

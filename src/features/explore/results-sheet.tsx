@@ -57,12 +57,7 @@ function SheetOf(props: ResultsSheetProps & { results: Results }): ReactNode {
         </SheetHeader>
       }
     >
-      <ResultList
-        explorer={explorer}
-        state={state}
-        onShow={actions.show}
-        scrolls={layout.isWide || coversMap}
-      />
+      <ResultList explorer={explorer} state={state} onShow={actions.show} layout={layout} />
     </Sheet>
   );
 }

@@ -21,8 +21,7 @@ export function SearchPill({ explorer }: { explorer: Explorer }): ReactNode {
   const active = activeFilterCount(useSettings().filters);
 
   function openFilters(): void {
-    const { subject } = explorer.getSnapshot().results;
-    const isShared = subject?.kind === 'place' && subject.sharedFilters;
+    const isShared = explorer.openedPlace()?.sharedFilters;
     router.navigate(isShared ? routes.filtersOverShared : routes.filters);
   }
 

@@ -6,8 +6,10 @@ import type { MapFocus } from '@/core/map-focus';
 import { cameraAt, ZOOM } from '@/core/map/fit';
 import type { Hit } from '@/core/map/hit-test';
 import { routes } from '@/core/routes';
+import { targetOf } from '@/core/search/subject';
 import type { Explorer } from '@/data/search/explorer';
 import { useServices } from '@/hooks/services';
+import { useDebounced } from '@/hooks/use-debounced';
 import { useSettings } from '@/hooks/use-settings';
 
 import { cameraAfterTap, frameCircle } from './framing';
@@ -24,6 +26,8 @@ export interface MapActions {
   centreOn: (position: LatLng, durationMs?: number) => void;
   searchThisArea: () => void;
 }
+
+const RELAYOUT_MS = 300;
 
 /** What each thing that the user can do on the Map means for the search, the camera and the sheet. */
 export function useMapActions(
@@ -66,13 +70,15 @@ export function useMapActions(
     if (next) camera.flyTo(next);
   }
 
-  const frameRadius = useEffectEvent((radiusKm: number) => {
-    const { subject } = explorer.getSnapshot().results;
+  const framePlace = useEffectEvent(() => {
+    const subject = explorer.openedPlace();
     const view = camera.view();
-    if (!view || subject?.kind !== 'place' || subject.place.radiusKm) return;
-    camera.flyTo(frameCircle({ ...subject.place, radiusKm }, view, halfInsets));
+    const circle = subject && targetOf(subject, filters).circle;
+    if (view && circle) camera.flyTo(frameCircle(circle, view, halfInsets));
   });
-  useEffect(() => frameRadius(filters.radiusKm), [filters.radiusKm]);
+  // The sheet's becoming a panel leaves another part of the map free.
+  const [hasPanel] = useDebounced(layout.isWide, RELAYOUT_MS);
+  useEffect(() => framePlace(), [filters.radiusKm, hasPanel]);
 
   function press(hit: Hit<TrailStop>): void {
     switch (hit.kind) {
@@ -85,12 +91,13 @@ export function useMapActions(
       }
       case 'cluster': {
         // Looking closer at a place's pins keeps its sheet open.
-        const inPlace = explorer.getSnapshot().results.subject?.kind === 'place';
         setSelection(null);
-        return camera.flyTo(hit.camera, { by: inPlace ? 'app' : 'user' });
+        return camera.flyTo(hit.camera, { by: explorer.openedPlace() ? 'app' : 'user' });
       }
       case 'stop':
         return router.navigate(routes.trail(hit.stop.trailId));
+      case 'marker':
+        return reveal(null);
       case 'ground':
         // Tapping away from an open card only closes it, which costs no search.
         return selection?.kind === 'pin' ? setSelection(null) : dropMarker(hit.position);

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { NO_INSETS, type Insets } from '@/core/map/fit';
-import { useIsWide } from '@/ui/theme';
+import { size, useIsWide } from '@/ui/theme';
 
 export const SHEET_STOPS = ['low', 'half', 'full'] as const;
 export type SheetStop = (typeof SHEET_STOPS)[number];
@@ -39,7 +39,9 @@ function useHeight(estimate = 0): [number, OnLayout] {
 }
 
 export function useMapLayout(): MapLayout {
-  const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  // On a phone that is turned, a sheet would leave room for neither the map nor a card.
+  const isWide = useIsWide() || (width > height && width >= size.column);
   const [mapHeight, measureMap] = useHeight();
   const [top, measureTopBar] = useHeight(USUAL_TOP_BAR);
   const [headerHeight, measureSheetHeader] = useHeight();
