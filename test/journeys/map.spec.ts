@@ -98,58 +98,62 @@ test('a pan finds videos, and the exact position never leaves the device', async
   expect(JSON.stringify(app.requests)).not.toMatch(/38\.7312|9\.201[56]/);
 });
 
-test('an area is reused offline, kept when tiles fail, and searched again after a day', async ({
-  app,
-  page,
-  youtube,
-}) => {
-  const banner = page.getByText('Offline — showing saved data');
-  await app.start();
-  await expect(sheetTitled(page, 'Explore this area')).toBeVisible();
-  await panEast(page, 5);
-  await expectOnMap(page, '3 videos');
-  await panEast(page, 5);
-  await panEast(page, 5);
-  await expect(sheetTitled(page, '5 videos in this area')).toBeVisible();
+test.describe('over a basemap', () => {
+  test.use({ basemap: true });
 
-  await test.step('offline, a pan back to about the same place finds the same pins', async () => {
-    await app.goOffline();
-    await expect(banner).toBeVisible();
-    await panEast(page, -5);
-    await panMap(page, 4.6 * POINTS_PER_KM, 15);
-    await expectOnMap(page, '3 videos');
-    await expect(sheetTitled(page, '3 videos in this area')).toBeVisible();
-    await expect(sheetOf(page).getByRole('status')).toHaveCount(0);
-    expect(await page.evaluate(() => navigator.onLine)).toBe(false);
-    await app.goOnline();
-    await expect(banner).toBeHidden();
-  });
-
-  await test.step('tiles that fail bring the banner, and the pins stay', async () => {
-    app.failTiles();
-    await mapOf(page).press('-');
-    await mapOf(page).press('-');
-    await expect(banner).toBeVisible();
-    await expect(mapOf(page)).toHaveAccessibleName(/Map, [3-8] videos/);
-    app.failTiles(false);
-  });
-
-  async function relaunchAt(time: number) {
-    await page.clock.setSystemTime(time);
-    await app.relaunch();
+  test('an area is reused offline, kept when tiles fail, and searched again after a day', async ({
+    app,
+    page,
+    youtube,
+  }) => {
+    const banner = page.getByText('Offline — showing saved data');
+    await app.start();
     await expect(sheetTitled(page, 'Explore this area')).toBeVisible();
-    youtube.requests.length = 0;
-  }
-
-  await test.step('a launch 25 hours on deletes it, so it is gone even with the clock put back', async () => {
-    await relaunchAt(Date.now() + 25 * HOUR);
-    await relaunchAt(Date.now());
     await panEast(page, 5);
     await expectOnMap(page, '3 videos');
-    expect(youtube.requests.slice(0, 2)).toMatchObject([
-      { resource: 'search' },
-      { resource: 'videos' },
-    ]);
+    await panEast(page, 5);
+    await panEast(page, 5);
+    await expect(sheetTitled(page, '5 videos in this area')).toBeVisible();
+
+    await test.step('offline, a pan back to about the same place finds the same pins', async () => {
+      await app.goOffline();
+      await expect(banner).toBeVisible();
+      await panEast(page, -5);
+      await panMap(page, 4.6 * POINTS_PER_KM, 15);
+      await expectOnMap(page, '3 videos');
+      await expect(sheetTitled(page, '3 videos in this area')).toBeVisible();
+      await expect(sheetOf(page).getByRole('status')).toHaveCount(0);
+      expect(await page.evaluate(() => navigator.onLine)).toBe(false);
+      await app.goOnline();
+      await expect(banner).toBeHidden();
+    });
+
+    await test.step('tiles that fail bring the banner, and the pins stay', async () => {
+      app.failTiles();
+      await mapOf(page).press('-');
+      await mapOf(page).press('-');
+      await expect(banner).toBeVisible();
+      await expect(mapOf(page)).toHaveAccessibleName(/Map, [3-8] videos/);
+      app.failTiles(false);
+    });
+
+    async function relaunchAt(time: number) {
+      await page.clock.setSystemTime(time);
+      await app.relaunch();
+      await expect(sheetTitled(page, 'Explore this area')).toBeVisible();
+      youtube.requests.length = 0;
+    }
+
+    await test.step('a launch 25 hours on deletes it, so it is gone even with the clock put back', async () => {
+      await relaunchAt(Date.now() + 25 * HOUR);
+      await relaunchAt(Date.now());
+      await panEast(page, 5);
+      await expectOnMap(page, '3 videos');
+      expect(youtube.requests.slice(0, 2)).toMatchObject([
+        { resource: 'search' },
+        { resource: 'videos' },
+      ]);
+    });
   });
 });
 

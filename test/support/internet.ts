@@ -12,6 +12,8 @@ interface SentRequest {
   body: string | null;
 }
 
+const BLANK_STYLE = { version: 8, sources: {}, layers: [] };
+
 const isLocal = ({ hostname }: URL) => hostname === 'localhost';
 const isRemote = (url: URL) => url.protocol.startsWith('http') && !isLocal(url);
 
@@ -30,7 +32,11 @@ async function answerFrom(server: Pick<YouTubeStandIn, 'fetch'>, route: Route) {
 }
 
 /** Stands between a browser profile and everything but localhost. No request gets past it. */
-export async function standInForInternet(context: BrowserContext, youtube: YouTubeStandIn) {
+export async function standInForInternet(
+  context: BrowserContext,
+  youtube: YouTubeStandIn,
+  { basemap = true } = {},
+) {
   const requests: SentRequest[] = [];
   let offline = false;
   let tilesFail = false;
@@ -47,7 +53,7 @@ export async function standInForInternet(context: BrowserContext, youtube: YouTu
     if (hostname === 'www.googleapis.com') return answerFrom(youtube, route);
     if (hostname === 'i.ytimg.com') return send('image/png', thumbnailPng(videoId));
     if (hostname === 'tiles.openfreemap.org' && !tilesFail) {
-      return route.fulfill(await answerBasemap(request.url()));
+      return route.fulfill(basemap ? await answerBasemap(request.url()) : { json: BLANK_STYLE });
     }
     if (/^www\.youtube(-nocookie)?\.com$/.test(hostname)) {
       if (section === 'iframe_api') return send('text/javascript', IFRAME_API_SCRIPT);

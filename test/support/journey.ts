@@ -73,21 +73,20 @@ function driveApp(page: Page, internet: Internet): App {
 interface Fixtures {
   /** Set with `test.use({ standIn: { videos } })`. */
   standIn: StandInOptions;
+  /** Draws coasts and towns under the pins, which is slow with no graphics card. */
+  basemap: boolean;
   youtube: YouTubeStandIn;
   /** Uncaught errors of every tab. Any that is left at the end fails the test. */
   pageErrors: Error[];
+  setUpProfile: (page: Page) => Promise<App>;
   app: App;
   /** Someone else's browser: the same YouTube, and storage of its own. */
   newProfile: (options?: BrowserContextOptions) => Promise<App>;
 }
 
-async function setUpProfile(page: Page, youtube: YouTubeStandIn, pageErrors: Error[]) {
-  page.context().on('weberror', (webError) => pageErrors.push(webError.error()));
-  return driveApp(page, await standInForInternet(page.context(), youtube));
-}
-
 export const test = base.extend<Fixtures>({
   standIn: [{}, { option: true }],
+  basemap: [false, { option: true }],
 
   youtube: ({ standIn }, provide) => provide(createYouTubeStandIn(standIn)),
 
@@ -100,19 +99,23 @@ export const test = base.extend<Fixtures>({
     ).toEqual([]);
   },
 
+  setUpProfile: ({ youtube, basemap, pageErrors }, provide) =>
+    provide(async (page) => {
+      page.context().on('weberror', (webError) => pageErrors.push(webError.error()));
+      return driveApp(page, await standInForInternet(page.context(), youtube, { basemap }));
+    }),
+
   app: [
-    async ({ page, youtube, pageErrors }, provide) => {
-      await provide(await setUpProfile(page, youtube, pageErrors));
-    },
+    async ({ page, setUpProfile }, provide) => provide(await setUpProfile(page)),
     { auto: true },
   ],
 
-  async newProfile({ browser, youtube, pageErrors }, provide) {
+  async newProfile({ browser, setUpProfile }, provide) {
     const contexts: BrowserContext[] = [];
     await provide(async (options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      return setUpProfile(await context.newPage(), youtube, pageErrors);
+      return setUpProfile(await context.newPage());
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
