@@ -10,7 +10,7 @@ export default defineConfig({
   testDir: 'test/journeys',
   outputDir: '.build/journeys',
   fullyParallel: true,
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  workers: Math.max(3, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   // A journey that passes only on its second try is reported as flaky.
   retries: process.env.CI ? 1 : 0,

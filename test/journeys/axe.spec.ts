@@ -1,19 +1,22 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import axeCore from 'axe-core';
 
 import { expect, test } from '../support/journey';
 import { VARIED_VIDEOS, walk, WALKS } from '../support/screens';
+
+declare const axe: typeof axeCore;
 
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
 test.use({ standIn: VARIED_VIDEOS });
 
 async function seriousFaults(page: Page, rules?: string[]) {
-  // This mode opens no second page, and leaves out the player's frame, which is YouTube's.
-  const axe = new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ iframes: false, resultTypes: ['violations'] });
-  const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axeCore.source);
+  const { violations } = await page.evaluate(
+    // The player's frame is YouTube's.
+    (runOnly) => axe.run({ runOnly, iframes: false, reporter: 'no-passes' }),
+    rules,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
