@@ -7,12 +7,6 @@ import { appLink, webLink } from '@/core/links/write-link';
 import { launchPhone } from '../support/phone';
 import { WEB_URL } from '../support/settings';
 
-// The library's own mock: these tests read the sheet, and never move it.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 const NAME = 'Salt & Pepper 50% + No. #1';
 const PLACE = { kind: 'place', place: { lat: 38.7, lng: -9.1, name: NAME } } as const;
 const standIn = { videos: [{ id: 'abc123' }, { id: 'other' }] };

@@ -17,10 +17,11 @@ export function DragFinisher(): null {
   useAnimatedReaction(
     () => animatedContentGestureState.get() === State.END,
     (hasEnded, hadEnded) => {
+      if (!hasEnded || hadEnded) return;
       const isSliding = animatedAnimationState.get().status === ANIMATION_STATUS.RUNNING;
       const position = animatedPosition.get();
       const isAtStop = animatedDetentsState.get().detents?.includes(position);
-      if (!hasEnded || hadEnded || isSliding || !isAtStop) return;
+      if (isSliding || !isAtStop) return;
       animatedPosition.set(position + 0.01);
       animateToPosition(position, ANIMATION_SOURCE.GESTURE, 0, { duration: 0 });
     },
