@@ -193,7 +193,7 @@ test.describe('with no access to location', () => {
       await dragFinger(page, { x: 200, y: half + 20 }, { x: 0, y: 320 });
       await button(page, 'Expand the list').click();
       await expect.poll(top).toBe(half);
-      await dragFinger(page, { x: 200, y: half + 60 }, { x: 0, y: -half - 55 });
+      await dragFinger(page, { x: 200, y: half + 200 }, { x: 0, y: -half - 190 });
       await expect.poll(top).toBeLessThan(100);
       await button(page, 'Collapse the list').click();
       await expect(button(page, 'Surprise me')).not.toBeInViewport();

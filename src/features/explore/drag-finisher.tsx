@@ -15,9 +15,9 @@ export function DragFinisher(): null {
     animateToPosition,
   } = useBottomSheetInternal();
   useAnimatedReaction(
-    () => animatedContentGestureState.get() === State.END,
-    (hasEnded, hadEnded) => {
-      if (!hasEnded || hadEnded) return;
+    () => animatedContentGestureState.get() === State.ACTIVE,
+    (isDragging, wasDragging) => {
+      if (isDragging || !wasDragging) return;
       const isSliding = animatedAnimationState.get().status === ANIMATION_STATUS.RUNNING;
       const position = animatedPosition.get();
       const isAtStop = animatedDetentsState.get().detents?.includes(position);

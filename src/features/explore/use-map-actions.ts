@@ -12,7 +12,7 @@ import { useServices } from '@/hooks/services';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useSettings } from '@/hooks/use-settings';
 
-import { cameraAfterTap, frameCircle } from './framing';
+import { cameraAfterTap, frameCircle, framePin } from './framing';
 import type { MapCamera } from './use-camera';
 import type { MapLayout } from './use-map-layout';
 import { useSelection, type Selection } from './use-selection';
@@ -48,7 +48,7 @@ export function useMapActions(
   function show(focus: MapFocus): void {
     const view = camera.view();
     if (focus.kind === 'video') {
-      camera.flyTo(cameraAt(focus, ZOOM.street, halfInsets));
+      camera.flyTo(framePin(focus, halfInsets));
       // A saved video may be in no search's answer, so it brings its own pin.
       void videos.known([focus.videoId]).then(([known]) => {
         if (known?.video) reveal({ kind: 'pin', position: focus, videos: [known.video] });
