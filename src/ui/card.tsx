@@ -29,8 +29,9 @@ interface CardProps extends CardExtras {
   detail: string;
   /** The end of the quiet line, which stays whole when the line is too long. */
   figure?: string | null;
-  /** What the picture shows in badges, for screen readers. */
-  badges?: (string | null | false | undefined)[];
+  /** For screen readers: what is written on the picture, and what its icons mean. */
+  badge?: string | null;
+  marks?: (string | false | undefined)[];
 }
 
 /** As room runs out, the quiet line becomes two, and then the words go under the picture. */
@@ -44,10 +45,22 @@ function useCardLayout(hasTrailing: boolean): { hasOneLine: boolean; isStacked: 
 
 /** A picture, two lines of title and one quiet line: the row that every list of content uses. */
 export function Card(props: CardProps): ReactNode {
-  const { picture, title, detail, figure, badges = [], number, note, remark, trailing } = props;
+  const {
+    picture,
+    title,
+    detail,
+    figure,
+    badge,
+    marks = [],
+    number,
+    note,
+    remark,
+    trailing,
+  } = props;
   const styles = useStyles();
   const { hasOneLine, isStacked } = useCardLayout(Boolean(trailing));
-  const label = [title, detail, figure, ...badges, remark, note && `Note: ${note}`];
+  // For voice control, a label must hold what is written, in order. So the picture comes last.
+  const label = [title, detail, figure, remark, note, badge, number && `#${number}`, ...marks];
   return (
     <View style={[styles.card, props.selected && styles.selected]}>
       <Touchable
@@ -55,10 +68,6 @@ export function Card(props: CardProps): ReactNode {
         onPress={props.onPress}
         style={[styles.target, !trailing && styles.alone, isStacked && styles.stacked]}
       >
-        <View style={styles.picture}>
-          {picture}
-          {number !== undefined && <NumberBadge value={number} style={styles.number} />}
-        </View>
         <View style={[styles.words, !isStacked && styles.beside]}>
           <Text variant="label" numberOfLines={2}>
             {title}
@@ -87,6 +96,10 @@ export function Card(props: CardProps): ReactNode {
             </View>
           )}
         </View>
+        <View style={styles.picture}>
+          {picture}
+          {number !== undefined && <NumberBadge value={number} style={styles.number} />}
+        </View>
       </Touchable>
       {trailing}
     </View>
@@ -98,7 +111,7 @@ const useStyles = themedStyles((colors) => ({
   selected: { backgroundColor: colors.accentFill },
   target: {
     flex: 1,
-    flexDirection: 'row',
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: space.md,
     paddingLeft: space.lg,
@@ -106,7 +119,7 @@ const useStyles = themedStyles((colors) => ({
   },
   alone: { paddingRight: space.lg },
   stacked: {
-    flexDirection: 'column',
+    flexDirection: 'column-reverse',
     alignItems: 'stretch',
     gap: space.xs,
     paddingVertical: space.md,

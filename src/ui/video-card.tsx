@@ -34,7 +34,8 @@ export function VideoCard({ video, saved, watched, ...extras }: VideoCardProps):
       title={video.title}
       detail={video.channelTitle}
       figure={video.viewCount === null ? null : formatViews(video.viewCount)}
-      badges={[lengthBadge(video), saved && 'Saved', watched && 'Watched']}
+      badge={lengthBadge(video)}
+      marks={[saved && 'Saved', watched && 'Watched']}
       picture={
         <VideoThumbnail video={video}>
           <MarkBadges saved={saved} watched={watched} />

@@ -27,7 +27,7 @@ test('following three live cams, one of which restarts', async ({ app, page, you
   const restarted = youtube.restartStream('guincho');
   await page.clock.setSystemTime(Date.now() + 3600_000);
   await page.reload();
-  await expect(cards).toHaveText([/^LIVE/, /^\d.*Stream ended/, /^LIVE/]);
+  await expect(cards).toHaveText([/LIVE/, /Stream ended.*0:04:05/, /LIVE/]);
 
   await cards.nth(1).click();
   await expect(shownText(page, 'This stream has ended')).toBeVisible();
@@ -41,9 +41,9 @@ test('following three live cams, one of which restarts', async ({ app, page, you
 
   await button(page, 'Back').click();
   await expect(cards).toHaveText([
-    /^LIVE.*Nazaré/,
-    /^LIVE.*Guincho.*Check the wind/,
-    /^LIVE.*Cascais/,
+    /Nazaré.*LIVE/,
+    /Guincho.*Check the wind.*LIVE/,
+    /Cascais.*LIVE/,
   ]);
   expect(youtube.requestsTo('search')).toEqual([]);
 });

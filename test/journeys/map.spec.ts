@@ -69,7 +69,7 @@ test('a pan finds videos, and the exact position never leaves the device', async
     await expect(cardsOf(page).first().locator('img')).toHaveAttribute('src', /\/tram\//);
     await expect(cardsOf(page).last().locator('img')).toHaveCount(0);
     await expect(sheetOf(page)).toContainText(/Updated just now.*From YouTube/);
-    await expect(pinCardsOf(page).first()).toContainText(/0:04:05.*Sample Channel.*1.2K views/);
+    await expect(pinCardsOf(page).first()).toContainText(/Sample Channel.*1.2K views.*0:04:05/);
   });
 
   await test.step('Food leaves only food, and the badge shows 1', async () => {

@@ -29,9 +29,6 @@ export const PinCard = memo(function PinCard(props: Pin & { anchor: Point }): Re
       style={styles.card}
     >
       <View style={[styles.pointer, { left: `${100 * anchor.x}%`, top: `${100 * anchor.y}%` }]} />
-      <VideoThumbnail video={video} width="100%">
-        <MarkBadges saved={saved} watched={watched} />
-      </VideoThumbnail>
       <View style={styles.words}>
         <Text {...ONE_LINE} style={styles.title}>
           {video.title}
@@ -45,6 +42,9 @@ export const PinCard = memo(function PinCard(props: Pin & { anchor: Point }): Re
           </Text>
         </View>
       </View>
+      <VideoThumbnail video={video} width="100%">
+        <MarkBadges saved={saved} watched={watched} />
+      </VideoThumbnail>
     </Touchable>
   );
 });
@@ -53,6 +53,7 @@ const useStyles = themedStyles((colors) => ({
   card: {
     ...onMap(colors),
     flex: 1,
+    flexDirection: 'column-reverse',
     padding: space.xs,
     borderRadius: radius.control,
   },

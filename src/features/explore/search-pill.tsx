@@ -44,10 +44,10 @@ export function SearchPill({ explorer }: { explorer: Explorer }): ReactNode {
         onPress={openFilters}
         style={styles.filters}
       >
-        {active > 0 ? <NumberBadge value={active} /> : <Icon of={SlidersHorizontal} size={18} />}
         <Text variant="label" maxFontSizeMultiplier={MODEST_GROWTH}>
           Filters
         </Text>
+        {active > 0 ? <NumberBadge value={active} /> : <Icon of={SlidersHorizontal} size={18} />}
       </Touchable>
     </View>
   );
@@ -67,5 +67,6 @@ const useStyles = themedStyles((colors) => ({
   search: { ...part, flex: 1, gap: space.md },
   prompt: { flexShrink: 1 },
   divider: { width: 1, height: space.xl, backgroundColor: colors.hairline },
-  filters: part,
+  // Reversed, so that its words come in the order of its label.
+  filters: { ...part, flexDirection: 'row-reverse' },
 }));

@@ -30,7 +30,10 @@ export type Overlay = (picture: Picture) => void;
  * the screen frames later, by way of a worker, and each change would redraw the whole basemap.
  */
 export function createOverlay(map: MapLibre): Overlay {
-  const canvas = Object.assign(document.createElement('canvas'), { className: 'map-overlay' });
+  const canvas = Object.assign(document.createElement('canvas'), {
+    className: 'map-overlay',
+    ariaHidden: 'true',
+  });
   const pen = canvas.getContext('2d');
   const basemap = map.getCanvas();
   basemap.after(canvas);
