@@ -82,7 +82,8 @@ export function createMonkey(app: App, youtube: YouTubeStandIn, random: Random) 
   const { page } = app;
   const { pick, chance, integer } = random;
   page.on('popup', (popup) => popup.close());
-  page.on('filechooser', (chooser) => chooser.setFiles(pick(FILES)));
+  // The next action may have left the page that asked.
+  page.on('filechooser', (chooser) => chooser.setFiles(pick(FILES)).catch(() => undefined));
 
   /** Below the bar that offers the app. */
   function anywhere() {
