@@ -191,14 +191,17 @@ test.describe('with no access to location', () => {
       const top = async () => Math.round((await sheetOf(page).boundingBox())!.y);
       const half = await top();
       await dragFinger(page, { x: 200, y: half + 20 }, { x: 0, y: 320 });
-      await button(page, 'Expand the list').click();
+      const low = await top();
+      // To click a button that is still sliding, Playwright would scroll the sheet's frame.
+      await button(page, 'Expand the list').press('Enter');
       await expect.poll(top).toBe(half);
       await dragFinger(page, { x: 200, y: half + 200 }, { x: 0, y: -half - 190 });
       await expect.poll(top).toBeLessThan(100);
-      await button(page, 'Collapse the list').click();
+      await button(page, 'Collapse the list').press('Enter');
+      await expect.poll(top).toBe(low);
       await expect(button(page, 'Surprise me')).not.toBeInViewport();
       await expect(sheetTitled(page, 'Where to?')).toBeInViewport();
-      await button(page, 'Expand the list').click();
+      await button(page, 'Expand the list').press('Enter');
       await expect.poll(top).toBe(half);
     });
 
@@ -208,8 +211,7 @@ test.describe('with no access to location', () => {
       await button(page, 'Import').click();
       await button(page, 'Back').click();
       await openTab(page, 'Map');
-      // A trial waits for its target to come to rest.
-      await button(page, 'Expand the list').click({ trial: true });
+      await expect(button(page, 'Surprise me')).toBeInViewport();
       expect((await sheetOf(page).boundingBox()).y).toBeCloseTo(before.y, -1);
     });
     expect(youtube.requests).toEqual([]);
