@@ -32,7 +32,7 @@ export function openMap(
       boxZoom: false,
       // The wheel scrolls the page that an embedded map is part of.
       scrollZoom: !embedded,
-      // New pins would wait for the last fade to end, and each fade draws frame after frame.
+      // Each fade of the labels would draw the whole basemap, frame after frame.
       fadeDuration: 0,
       attributionControl: false,
     });
