@@ -17,13 +17,24 @@ interface ToastContent {
   onUndo?: () => void;
 }
 
+interface QueuedToast {
+  content: ToastContent;
+  endsAt?: number;
+}
+
 const VISIBLE_MS = { plain: 4000, withUndo: 8000 };
 const ABOVE_TAB_BAR = 72;
 const TOP_MARGIN = space.sm;
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 /** Kept so that a toast can pass from host to host, and wait for one at launch. */
-let latest: { content: ToastContent; shownAt?: number } | null = null;
+let latest: QueuedToast | null = null;
+const latestChanged = createSignal();
+
+function setLatest(toast: QueuedToast | null): void {
+  latest = toast;
+  latestChanged.emit();
+}
 
 /** In the order of mounting. */
 let hosts: string[] = [];
@@ -38,22 +49,25 @@ function addHost(id: string): Unsubscribe {
   };
 }
 
-function present(): void {
-  const toast = latest;
-  if (!toast) return;
+/** The clock is ours, since the library's would also hide a toast that came just before it ran out. */
+function present(toast: QueuedToast): Unsubscribe {
   const now = performance.now();
-  const lifetime = toast.content.onUndo ? VISIBLE_MS.withUndo : VISIBLE_MS.plain;
+  toast.endsAt ??= now + (toast.content.onUndo ? VISIBLE_MS.withUndo : VISIBLE_MS.plain);
   Toast.show({
     props: toast.content,
-    visibilityTime: (toast.shownAt ?? now) + lifetime - now,
-    onShow: () => (toast.shownAt ??= now),
-    onHide: () => latest === toast && (latest = null),
+    autoHide: false,
+    onHide: () => latest === toast && setLatest(null),
   });
+  const timer = setTimeout(() => {
+    if (latest !== toast) return;
+    setLatest(null);
+    Toast.hide();
+  }, toast.endsAt - now);
+  return () => clearTimeout(timer);
 }
 
 function show(content: ToastContent): void {
-  latest = { content };
-  present();
+  setLatest({ content });
   // A phone's keyboard would hide it, and above the keyboard it could cover the player.
   if (Platform.OS !== 'web') Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(content.message);
@@ -122,10 +136,9 @@ export function ToastHost({ position = 'bottom', onRoomNeeded }: ToastHostProps)
   const reducesMotion = useReducedMotion();
   const id = useId();
   const isNewest = useSyncExternalStore(hostsChanged.subscribe, () => hosts.at(-1) === id);
+  const toast = useSyncExternalStore(latestChanged.subscribe, () => latest);
   useEffect(() => addHost(id), [id]);
-  useEffect(() => {
-    if (isNewest) present();
-  }, [isNewest]);
+  useEffect(() => (isNewest && toast ? present(toast) : undefined), [isNewest, toast]);
 
   if (!isNewest) return null;
   return (
