@@ -1,6 +1,6 @@
 import type { StyleSpecification } from 'maplibre-gl';
 
-import type { MapScheme } from '@/ports/map';
+import type { Scheme } from '@/core/scheme';
 import { PALETTE } from '@/ui/palette';
 
 import { DEEPEST_ZOOM, GRID, TILE_FOLDER } from './tile-set';
@@ -10,7 +10,7 @@ const PALETTES = {
   dark: { sea: '#0B1820', coast: '#24404A', line: '#485A51', name: '#A9BAB1' },
 };
 
-function basemapStyle(origin: string, scheme: MapScheme): StyleSpecification {
+function basemapStyle(origin: string, scheme: Scheme): StyleSpecification {
   const { sea, coast, line, name } = PALETTES[scheme];
   const { land } = PALETTE[scheme];
   const folder = `${origin}/${TILE_FOLDER}`;
@@ -92,6 +92,6 @@ function basemapStyle(origin: string, scheme: MapScheme): StyleSpecification {
 }
 
 /** A basemap that needs no network: its tiles come from `origin`, such as the dev server's. */
-export function basemapStyles(origin: string): Record<MapScheme, StyleSpecification> {
+export function basemapStyles(origin: string): Record<Scheme, StyleSpecification> {
   return { light: basemapStyle(origin, 'light'), dark: basemapStyle(origin, 'dark') };
 }

@@ -1,6 +1,6 @@
 import * as lucide from 'lucide-static';
 
-import { DIGITS, PIN_RADIUS, type PinCategory } from '@/core/map/mark-image';
+import { DIGITS, MARKER_HEAD, PIN_RADIUS, type PinCategory } from '@/core/map/mark-image';
 import { CATEGORY_COLORS, PALETTE } from '@/ui/palette';
 
 /** SVG elements around the origin, and the side of the square that holds them. */
@@ -81,8 +81,8 @@ export const MARKS: Record<string, Drawing> = {
   marker: {
     side: 84,
     body: `${SHADOW}<ellipse rx="5" ry="2" fill="#000" opacity="0.3"/>
-      <path d="M0 -1C-3 -7 -13 -15 -13 -25A13 13 0 0 1 13 -25C13 -15 3 -7 0 -1Z" fill="${accent}"
+      <path d="M0 -1C-3 -7 -13 -15 -13 -${MARKER_HEAD}A13 13 0 0 1 13 -${MARKER_HEAD}C13 -15 3 -7 0 -1Z" fill="${accent}"
         stroke="#fff" stroke-width="2" stroke-linejoin="round" filter="url(#shadow)"/>
-      <circle cy="-25" r="4.5" fill="#fff"/>`,
+      <circle cy="-${MARKER_HEAD}" r="4.5" fill="#fff"/>`,
   },
 };

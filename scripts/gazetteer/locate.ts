@@ -1,5 +1,5 @@
-import { distanceKm } from '@/core/geo';
-import { cellOf, cellsAround, KM_PER_DEGREE } from '@/core/places/grid';
+import { distanceKm, KM_PER_DEGREE } from '@/core/geo';
+import { cellOf, cellsAround } from '@/core/places/grid';
 import { bestKnownAround, NEAR_KM } from '@/core/places/namesake';
 
 import type { Entry } from './entry';

@@ -16,6 +16,9 @@ export interface MaybeLocated {
   lng: number | null;
 }
 
+/** Of latitude. Rounded down, so that a span in degrees errs on the wide side. */
+export const KM_PER_DEGREE = 111.19;
+
 /** The widest circle that YouTube searches. */
 export const MAX_SEARCH_RADIUS_KM = 1000;
 

@@ -8,7 +8,7 @@ import type {
 
 import { MARK_PIXEL_RATIO, spriteOffset } from '@/core/map/mark-image';
 import type { SceneSource } from '@/core/map/scene';
-import type { MapScheme } from '@/ports/map';
+import type { Scheme } from '@/core/scheme';
 import { PALETTE } from '@/ui/palette';
 
 export type SceneLayer = { source: SceneSource } & (
@@ -26,7 +26,7 @@ function offsetAt(shift: number): ExpressionSpecification {
 }
 
 /** How a source is drawn, from the bottom up, in the style language that both engines share. */
-export function sceneLayers(source: SceneSource, scheme: MapScheme): SceneLayer[] {
+export function sceneLayers(source: SceneSource, scheme: Scheme): SceneLayer[] {
   const { accent, ground: casing } = PALETTE[scheme];
   const layers: SceneLayer[] = [
     {
@@ -87,7 +87,7 @@ export function sceneLayers(source: SceneSource, scheme: MapScheme): SceneLayer[
 }
 
 /** Layers wait for a style, so this one carries the pins when the real one can't be had. */
-export function plainStyle(scheme: MapScheme): StyleSpecification {
+export function plainStyle(scheme: Scheme): StyleSpecification {
   const paint = { 'background-color': PALETTE[scheme].land };
   return { version: 8, sources: {}, layers: [{ id: 'plain', type: 'background', paint }] };
 }

@@ -6,11 +6,10 @@ import type { Insets } from '@/core/map/fit';
 import type { Scene } from '@/core/map/scene';
 import type { Camera } from '@/core/map/view';
 import type { ViewChange } from '@/core/map/view-tracker';
-
-export type MapScheme = 'light' | 'dark';
+import type { Scheme } from '@/core/scheme';
 
 /** For each scheme, a basemap style's address or the style itself. */
-export type MapStyles = Record<MapScheme, string | object>;
+export type MapStyles = Record<Scheme, string | object>;
 
 export const FLIGHT_MS = 900;
 
@@ -27,7 +26,7 @@ export interface MapCard extends CardFrame {
 export interface MapProps {
   ref?: Ref<MapHandle>;
   initialCamera: Camera;
-  scheme: MapScheme;
+  scheme: Scheme;
   scene: Scene;
   cards?: readonly MapCard[];
   /** Keeps the logo and the attribution in sight. It never moves the camera. */

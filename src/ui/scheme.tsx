@@ -1,9 +1,8 @@
 import { createContext, use, useSyncExternalStore, type ReactNode } from 'react';
 import { Appearance } from 'react-native';
 
+import type { Scheme } from '@/core/scheme';
 import type { Unsubscribe } from '@/core/signal';
-
-type Scheme = 'light' | 'dark';
 
 const SchemeContext = createContext<Scheme>('light');
 

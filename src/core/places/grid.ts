@@ -1,6 +1,4 @@
-import type { LatLng } from '@/core/geo';
-
-export const KM_PER_DEGREE = 111.2;
+import { KM_PER_DEGREE, type LatLng } from '@/core/geo';
 
 /** The number of the one-degree square that holds a point. */
 export function cellOf({ lat, lng }: LatLng): number {

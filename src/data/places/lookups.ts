@@ -1,5 +1,5 @@
-import type { LatLng } from '@/core/geo';
-import { cellsAround, KM_PER_DEGREE, kmPerDegreeOfLongitude } from '@/core/places/grid';
+import { KM_PER_DEGREE, type LatLng } from '@/core/geo';
+import { cellsAround, kmPerDegreeOfLongitude } from '@/core/places/grid';
 import { PLACE_KINDS } from '@/core/places/kinds';
 import { NEAR_KM, type Namesake } from '@/core/places/namesake';
 import type { Match } from '@/core/places/readings';

@@ -1,5 +1,5 @@
 import { isFresh, LIFETIME_MS, type Clock } from '@/core/freshness';
-import { distanceKm, MAX_SEARCH_RADIUS_KM, type Circle } from '@/core/geo';
+import { distanceKm, KM_PER_DEGREE, MAX_SEARCH_RADIUS_KM, type Circle } from '@/core/geo';
 import { mismatch } from '@/core/search/circles';
 import type { Answer } from '@/core/search/request';
 import type { SqlValue } from '@/ports/sql';
@@ -12,8 +12,6 @@ const MAX_ANSWERS_IN_VIEW = 24;
 const MAX_LOOKUPS = 32;
 /** Circles are indexed by size, so that a lookup reads only the latitudes each size reaches from. */
 const SIZES_KM = [4, 16, 64, 256, MAX_SEARCH_RADIUS_KM];
-/** Rounded down, so that a lookup errs on the wide side. */
-const KM_PER_DEGREE = 111.1;
 
 const NEAR = `
   SELECT entry.* FROM json_each('[${SIZES_KM.join()}]') size CROSS JOIN ApiCacheEntry entry

@@ -3,8 +3,8 @@ import type { FeatureCollection } from 'geojson';
 import { memo, type JSXElementConstructor, type ReactElement } from 'react';
 
 import type { SceneSource } from '@/core/map/scene';
+import type { Scheme } from '@/core/scheme';
 import { sceneLayers, type SceneLayer } from '@/platform/map-layers';
-import type { MapScheme } from '@/ports/map';
 
 const LAYER_COMPONENTS: Record<
   SceneLayer['type'],
@@ -28,7 +28,7 @@ function layerStyle({ layout, paint }: SceneLayer): object {
 interface SourceLayersProps {
   source: SceneSource;
   shape: FeatureCollection;
-  scheme: MapScheme;
+  scheme: Scheme;
 }
 
 /** Memoised, since a source serialises its whole shape on every render. */

@@ -2,9 +2,10 @@ import type { MapView } from '@rnmapbox/maps';
 import { useRef, useState, type ComponentProps } from 'react';
 
 import type { BasemapHealth } from '@/core/map/basemap-health';
+import type { Scheme } from '@/core/scheme';
 import { plainStyle } from '@/platform/map-layers';
 import { useBasemapRetry } from '@/platform/use-basemap-retry';
-import type { MapProps, MapScheme, MapStyles } from '@/ports/map';
+import type { MapProps, MapStyles } from '@/ports/map';
 
 type StyleProps = Pick<
   ComponentProps<typeof MapView>,
@@ -17,8 +18,8 @@ export function useMapStyle(
   { scheme, online }: Pick<MapProps, 'scheme' | 'online'>,
   health: BasemapHealth,
 ): StyleProps {
-  const loadedScheme = useRef<MapScheme>(null);
-  const [failedScheme, setFailedScheme] = useState<MapScheme | null>(null);
+  const loadedScheme = useRef<Scheme>(null);
+  const [failedScheme, setFailedScheme] = useState<Scheme | null>(null);
   useBasemapRetry(health, online, () => setFailedScheme(null));
 
   const plain = failedScheme === scheme;

@@ -2,12 +2,13 @@ import type { GeoJSONSource, Map as MapLibre, StyleSpecification } from 'maplibr
 
 import type { BasemapHealth } from '@/core/map/basemap-health';
 import type { Scene } from '@/core/map/scene';
+import type { Scheme } from '@/core/scheme';
 import { plainStyle, sceneLayers } from '@/platform/map-layers';
-import type { MapScheme, MapStyles } from '@/ports/map';
+import type { MapStyles } from '@/ports/map';
 
 /** Trails are MapLibre's to draw, since it cuts long lines into tiles. */
 interface Ground extends Pick<Scene, 'trails'> {
-  scheme: MapScheme;
+  scheme: Scheme;
 }
 
 export interface Basemap {

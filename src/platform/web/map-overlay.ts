@@ -3,7 +3,7 @@ import type { Map as MapLibre } from 'maplibre-gl';
 import { PIN_RADIUS } from '@/core/map/mark-image';
 import type { Point } from '@/core/map/mercator';
 import type { Scene } from '@/core/map/scene';
-import type { MapScheme } from '@/ports/map';
+import type { Scheme } from '@/core/scheme';
 import { PALETTE } from '@/ui/palette';
 
 import { drawArea, drawMarks } from './draw-scene';
@@ -12,7 +12,7 @@ import type { MarkBitmaps } from './map-images';
 
 interface Picture {
   scene: Scene;
-  scheme: MapScheme;
+  scheme: Scheme;
   bitmaps: MarkBitmaps;
 }
 
