@@ -1,7 +1,7 @@
 import { alpha2ToAlpha3, getAlpha2Codes, getName, getSupportedLanguages } from 'i18n-iso-countries';
 
 import { type Entry, fameOfPopulation } from './entry';
-import { extentOf, populationOf, withoutOutliers } from './extent';
+import { extentAtHome, extentOf, populationOf, withoutOutliers } from './extent';
 import { groupBy } from './group-by';
 import type { Shape } from './natural-earth';
 import type { Town } from './towns';
@@ -45,9 +45,10 @@ export function readCountries(towns: Town[], provinces: Shape[]): Entry[] {
   return Object.keys(getAlpha2Codes()).flatMap((code): Entry[] => {
     const own = townsByCountry.get(code) ?? [];
     const outlines = provinces.filter(({ group }) => group === code).map(({ outline }) => outline);
-    // Videos are made where people live, so towns mark out a country better than its borders do.
-    const points = own.length > 1 ? withoutOutliers(own) : (outlines[0] ?? own);
+    const points = outlines[0] ?? own;
     if (points.length === 0) return [];
+    // Videos are made where people live, so towns mark out a country better than its borders do.
+    const extent = own.length > 1 ? extentAtHome(withoutOutliers(own), towns) : extentOf(points);
 
     const [name = code, ...aliases] = [
       ...(EVERYDAY_NAMES[code] ?? []),
@@ -57,8 +58,6 @@ export function readCountries(towns: Town[], provinces: Shape[]): Entry[] {
     ];
     const minorNames = [code, alpha2ToAlpha3(code) ?? code];
     const fame = fameOfPopulation(populationOf(own)) + COUNTRY_FAME;
-    return [
-      { name, aliases, minorNames, kind: 'country', countryCode: code, fame, ...extentOf(points) },
-    ];
+    return [{ name, aliases, minorNames, kind: 'country', countryCode: code, fame, ...extent }];
   });
 }

@@ -1,4 +1,4 @@
-import { extentOf, withoutOutliers } from './extent';
+import { extentAtHome, extentOf, withoutOutliers } from './extent';
 import type { Town } from './towns';
 
 const town = (lat: number, lng: number, population: number) => ({ lat, lng, population }) as Town;
@@ -11,6 +11,15 @@ test('an extent across 180° goes the short way round', () => {
   ]);
   expect(extent).toMatchObject({ lat: -17, lng: -179.5 });
   expect(extent.reachKm).toBeLessThan(200);
+});
+
+test('a country whose middle lies abroad is centred on its closest town, and still held whole', () => {
+  const crescent = [town(46, 19, 100), town(45.5, 15.5, 100), town(42.6, 18, 100)];
+  expect(extentAtHome(crescent, [...crescent, town(43.5, 17.2, 100)])).toEqual(extentOf(crescent));
+
+  const extent = extentAtHome(crescent, [...crescent, town(44.2, 17.4, 100)]);
+  expect(extent).toMatchObject({ lat: 45.5, lng: 15.5 });
+  expect(extent.reachKm).toBeGreaterThan(380);
 });
 
 test('a far island is left out unless many people live there', () => {

@@ -1,4 +1,5 @@
-import { distanceKm, type LatLng, wrapLongitude } from '@/core/geo';
+import { distanceKm, KM_PER_DEGREE, type LatLng, wrapLongitude } from '@/core/geo';
+import { NEAR_KM } from '@/core/places/namesake';
 
 import type { Town } from './towns';
 
@@ -36,10 +37,25 @@ function centreOf(points: LatLng[], pick: (sorted: number[]) => number): LatLng 
 const median = (sorted: number[]): number => sorted[sorted.length >> 1] ?? 0;
 const midpoint = (sorted: number[]): number => ((sorted[0] ?? 0) + (sorted.at(-1) ?? 0)) / 2;
 
-export function extentOf(points: LatLng[]): Extent {
-  const centre = centreOf(points, midpoint);
+export function extentOf(points: LatLng[], centre = centreOf(points, midpoint)): Extent {
   const farthestKm = points.reduce((km, point) => Math.max(km, distanceKm(centre, point)), 0);
   return { ...centre, reachKm: Math.max(MIN_REACH_KM, Math.round(farthestKm * MARGIN)) };
+}
+
+/** The middle of a bent country can lie abroad, as Croatia's does. Its closest town then stands in. */
+export function extentAtHome(own: Town[], everywhere: Town[]): Extent {
+  const middle = extentOf(own);
+  const { town, km } = own
+    .map((each) => ({ town: each, km: distanceKm(middle, each) }))
+    .reduce((best, next) => (next.km < best.km ? next : best));
+  // Further than this from any town, it is at sea between the country's parts, and serves them all.
+  const withinKm = Math.min(km, NEAR_KM);
+  const isAbroad = everywhere.some(
+    (other) =>
+      Math.abs(other.lat - middle.lat) * KM_PER_DEGREE < withinKm &&
+      distanceKm(middle, other) < withinKm,
+  );
+  return isAbroad ? extentOf(own, { lat: town.lat, lng: town.lng }) : middle;
 }
 
 /** Without the few towns beyond a wide gap, so that the Azores don't pull Portugal out to sea. */
