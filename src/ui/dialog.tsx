@@ -7,6 +7,7 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { radius, size, space, themedStyles, useIsWide } from './theme';
 import { ToastHost } from './toast';
+import { useBrowserBack } from './use-browser-back';
 
 /** The part of the window, from its top and left, that dialogs leave alone: YouTube's player is there. */
 export const KeepClearContext = createContext({ top: 0, left: 0 });
@@ -48,6 +49,7 @@ export function Dialog({
   // Never given back, or the rows would move under a finger when the toast goes.
   const [toastRoom, setToastRoom] = useState(0);
   const belowToast = { marginTop: toastRoom, marginBottom: isWide ? toastRoom : 0 };
+  useBrowserBack(onClose);
 
   return (
     <Modal

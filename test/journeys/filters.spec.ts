@@ -1,3 +1,4 @@
+import { pressBrowserBack } from '../support/browser-back';
 import { expect, test } from '../support/journey';
 import { button, choose, CLIPBOARD, copiedLink } from '../support/library';
 import { applyFilters, cardsOf } from '../support/map';
@@ -52,6 +53,8 @@ test('last week within 2 km of pasted coordinates is found, and passed on', asyn
     await button(page, 'Apply').click();
     await expect(page.getByText('That could be 2019-05-01 or 2019-01-05')).toBeVisible();
     await button(page, 'Back').click();
+    await choose(page, 'Cancel');
+    await pressBrowserBack(page);
     await choose(page, 'Cancel');
 
     await page.getByRole('textbox', { name: 'From' }).fill('may 2019');

@@ -16,6 +16,7 @@ import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { space } from '@/ui/theme';
 import { showToast, showWriteFailure } from '@/ui/toast';
+import { useBrowserBack } from '@/ui/use-browser-back';
 import { WithButtons } from '@/ui/with-buttons';
 
 import { CategoryChips, ChoiceChips } from './chip-groups';
@@ -97,6 +98,7 @@ export function FiltersScreen(): ReactNode {
       ? navigation.dispatch(data.action)
       : setHeldExit(data.action),
   );
+  useBrowserBack(form.isChanged && !heldExit ? goBack : undefined);
 
   const store = useOnce(async (filters: FilterSettings) => {
     await settings.update({ filters });
