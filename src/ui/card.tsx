@@ -59,47 +59,51 @@ export function Card(props: CardProps): ReactNode {
   } = props;
   const styles = useStyles();
   const { hasOneLine, isStacked } = useCardLayout(Boolean(trailing));
-  // For voice control, a label must hold what is written, in order. So the picture comes last.
-  const label = [title, detail, figure, remark, note, badge, number && `#${number}`, ...marks];
+  // For voice control, a label must hold what is written, in order. So the picture follows the words.
+  const label = [title, detail, figure, remark, badge, number && `#${number}`, note, ...marks];
   return (
     <View style={[styles.card, props.selected && styles.selected]}>
       <Touchable
         aria-label={label.filter(Boolean).join(', ')}
         onPress={props.onPress}
-        style={[styles.target, !trailing && styles.alone, isStacked && styles.stacked]}
+        style={[styles.target, !trailing && styles.alone]}
       >
-        <View style={[styles.words, !isStacked && styles.beside]}>
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
-          <View style={hasOneLine && styles.line}>
-            <Text variant="caption" color="quiet" numberOfLines={1} style={styles.shrinks}>
-              {detail}
+        <View style={[styles.summary, isStacked && styles.stacked]}>
+          <View style={[styles.words, !isStacked && styles.beside]}>
+            <Text variant="label" numberOfLines={2}>
+              {title}
             </Text>
-            {!!figure && (
-              <Text variant="caption" color="quiet" numberOfLines={1} style={styles.stays}>
-                {hasOneLine ? `· ${figure}` : figure}
+            <View style={hasOneLine && styles.line}>
+              <Text variant="caption" color="quiet" numberOfLines={1} style={styles.shrinks}>
+                {detail}
+              </Text>
+              {!!figure && (
+                <Text variant="caption" color="quiet" numberOfLines={1} style={styles.stays}>
+                  {hasOneLine ? `· ${figure}` : figure}
+                </Text>
+              )}
+            </View>
+            {!!remark && (
+              <Text variant="caption" color="accent" numberOfLines={2}>
+                {remark}
               </Text>
             )}
           </View>
-          {!!remark && (
-            <Text variant="caption" color="accent" numberOfLines={2}>
-              {remark}
-            </Text>
-          )}
-          {!!note && (
-            <View style={styles.line}>
+          <View style={styles.picture}>
+            {picture}
+            {number !== undefined && <NumberBadge value={number} style={styles.number} />}
+          </View>
+        </View>
+        {!!note && (
+          <View style={styles.note}>
+            <View style={styles.noteIcon}>
               <Icon of={StickyNote} size={14} color="accent" />
-              <Text variant="caption" numberOfLines={8} style={styles.shrinks}>
-                {note}
-              </Text>
             </View>
-          )}
-        </View>
-        <View style={styles.picture}>
-          {picture}
-          {number !== undefined && <NumberBadge value={number} style={styles.number} />}
-        </View>
+            <Text variant="caption" numberOfLines={8} style={styles.shrinks}>
+              {note}
+            </Text>
+          </View>
+        )}
       </Touchable>
       {trailing}
     </View>
@@ -109,25 +113,21 @@ export function Card(props: CardProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   selected: { backgroundColor: colors.accentFill },
-  target: {
-    flex: 1,
-    flexDirection: 'row-reverse',
-    alignItems: 'center',
-    gap: space.md,
-    paddingLeft: space.lg,
-    paddingVertical: space.sm,
-  },
+  target: { flex: 1, gap: space.sm, paddingLeft: space.lg, paddingVertical: space.sm },
+  summary: { flexDirection: 'row-reverse', alignItems: 'center', gap: space.md },
   alone: { paddingRight: space.lg },
   stacked: {
     flexDirection: 'column-reverse',
     alignItems: 'stretch',
     gap: space.xs,
-    paddingVertical: space.md,
+    paddingVertical: space.xs,
   },
   picture: { width: THUMBNAIL_WIDTH },
   words: { gap: 2 },
   beside: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, overflow: 'hidden' },
+  note: { flexDirection: 'row', gap: space.xs },
+  noteIcon: { paddingTop: 2 },
   shrinks: { flexShrink: 1 },
   stays: { flexShrink: 0 },
   number: { position: 'absolute', top: -space.xs, left: -space.xs },

@@ -1,3 +1,4 @@
+import { pressBrowserBack } from '../support/browser-back';
 import { dragFinger, middleOf } from '../support/finger';
 import { expect, test } from '../support/journey';
 import {
@@ -117,6 +118,12 @@ test('a Trail is arranged by drag, swipe and menu, and stays so', async ({ app, 
   await expectItems(page, [FADO, SINTRA, TRAM]);
 
   await pick(SINTRA, 'Add note');
+  await test.step('the browser’s Back asks before it discards a note', async () => {
+    await page.getByRole('textbox', { name: 'Note' }).fill('Leave from');
+    await pressBrowserBack(page);
+    await choose(page, 'Keep editing');
+    await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Leave from');
+  });
   await submitPrompt(page, 'Note', 'Leave from Estação do Rossio');
   await pick(SINTRA, 'Move to another Trail');
   await choose(page, 'New');
@@ -134,7 +141,7 @@ test('a Trail is arranged by drag, swipe and menu, and stays so', async ({ app, 
   await pick('Lisbon', 'Move earlier');
   await expect(button(page, /\(\d\)$/)).toHaveText(['Lisbon (2)', 'Day trips (1)']);
   await page.getByRole('searchbox', { name: 'Search Trails' }).fill('estacao');
-  await expect(button(page, /^Sintra by train.*In Day trips, Leave from/)).toBeVisible();
+  await expect(button(page, /^Sintra by train.*In Day trips.*Leave from/)).toBeVisible();
 });
 
 test('two tabs both save, and each sees the other’s work', async ({ app, page }) => {
