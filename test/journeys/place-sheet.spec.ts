@@ -62,12 +62,15 @@ test.describe('in Sintra', () => {
     });
 
     await test.step('with so few, it offers one search by name', async () => {
+      await button(page, 'Expand the list').click();
       await button(page, 'Videos about Sintra').click();
       await expect(cardsOf(page)).toHaveText([/A guide to Sintra/]);
       await expect(sheetOf(page)).toContainText('1 video found by name');
       await button(page, 'Back to the place').click();
       await expect(cardsOf(page)).toHaveCount(3);
       expect(youtube.requestsTo('search')).toHaveLength(2);
+      await button(page, 'Collapse the list').click();
+      await button(page, 'Expand the list').click();
     });
 
     await test.step('saved to a Trail, it can be shown on the map', async () => {

@@ -15,8 +15,9 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 
 import { FailureNotice } from './failure-notice';
-import type { ListProps } from './list-intro';
+import type { ListProps } from './list-props';
 import { SurpriseButton } from './places-to-start';
+import { SearchByName } from './search-by-name';
 import { isWorldView } from './sheet-words';
 
 function adviceFor({ subject, failure, answeredAt }: Results, own: FilterSettings): string {
@@ -70,12 +71,9 @@ export function ListEnding(props: ListProps): ReactNode {
   if (isEmpty && loading && !isPaging) return <CardSkeletons />;
   return (
     <View style={styles.ending}>
-      {isEmpty && (
-        <>
-          <Text color="quiet">{adviceFor(results, filters)}</Text>
-          {!failure && <WaysOn {...props} />}
-        </>
-      )}
+      {isEmpty && <Text color="quiet">{adviceFor(results, filters)}</Text>}
+      <SearchByName {...props} slot="afterCards" />
+      {isEmpty && !failure && <WaysOn {...props} />}
       {isPaging && failure && <FailureNotice failure={failure} />}
       {(hasMore || (isPaging && failure)) && (
         <Button label="Load more" busy={loading} onPress={props.explorer.loadMore} />

@@ -1,35 +1,24 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import TextSearch from 'lucide-react-native/icons/text-search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_SEARCH_RADIUS_KM } from '@/core/geo';
-import type { MapFocus } from '@/core/map-focus';
-import { describeFilters, searchableName } from '@/core/search/wording';
-import type { Explorer } from '@/data/search/explorer';
+import { describeFilters } from '@/core/search/wording';
 import { useSettings } from '@/hooks/use-settings';
-import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { space } from '@/ui/theme';
 
+import type { ListProps } from './list-props';
 import { PlaceActions } from './place-actions';
 import { PlacesToStart } from './places-to-start';
-import { isWorldView, type SheetState } from './sheet-words';
-
-export interface ListProps {
-  explorer: Explorer;
-  state: SheetState;
-  onShow: (focus: MapFocus) => void;
-}
-
-/** Only some videos have a position, so with fewer than this a search by name is worth offering. */
-const FEW = 10;
+import { SearchByName } from './search-by-name';
+import { isWorldView } from './sheet-words';
 
 /** What comes before the cards: a place's actions, or somewhere to start. */
-export function ListIntro({ explorer, state, onShow }: ListProps): ReactNode {
+export function ListIntro(props: ListProps): ReactNode {
+  const { explorer, state, onShow } = props;
   const { filters } = useSettings();
   const { results, selection, placeName } = state;
-  const { subject, videos, loading, failure } = results;
+  const { subject } = results;
 
   if (selection?.kind === 'stack') return null;
   if (subject?.kind !== 'place') {
@@ -43,9 +32,6 @@ export function ListIntro({ explorer, state, onShow }: ListProps): ReactNode {
   }
 
   const { place, sharedFilters } = subject;
-  const hasFew = !loading && !failure && videos.length < FEW;
-  const tooLarge = (place.radiusKm ?? 0) > MAX_SEARCH_RADIUS_KM;
-  const about = !subject.about && (hasFew || tooLarge) && searchableName(placeName ?? '');
 
   return (
     <View style={styles.intro}>
@@ -60,13 +46,7 @@ export function ListIntro({ explorer, state, onShow }: ListProps): ReactNode {
           action={{ label: 'Use mine', onPress: () => explorer.openPlace({ place }) }}
         />
       )}
-      {about && (
-        <Button
-          label={`Videos about ${about}`}
-          icon={TextSearch}
-          onPress={() => explorer.openPlace({ ...subject, about })}
-        />
-      )}
+      <SearchByName {...props} slot="beforeCards" />
     </View>
   );
 }

@@ -11,7 +11,8 @@ import { useVideoMarks } from '@/hooks/use-video-marks';
 import { VideoCard } from '@/ui/video-card';
 
 import { ListEnding } from './list-ending';
-import { ListIntro, type ListProps } from './list-intro';
+import { ListIntro } from './list-intro';
+import type { ListProps } from './list-props';
 import type { MapLayout } from './use-map-layout';
 import type { Selection } from './use-selection';
 
