@@ -18,6 +18,9 @@ export interface CardFrame {
 /** Clears a pin at its selected size. */
 const GAP = PIN_RADIUS + 9;
 
+/** How far a cluster's count stands out past its pin. */
+const COUNT_REACH = 12;
+
 /** Best first: above the pin, below it, beside it, and then off-centre for a pin near an edge. */
 export const CARD_ANCHORS: readonly Point[] = [
   { x: 0.5, y: 1 },
@@ -49,6 +52,21 @@ export function cardRect(point: Point, anchor: Point, card: Size): Rect {
 
 export function pinRect({ x, y }: Point): Rect {
   return { x: x - PIN_RADIUS, y: y - PIN_RADIUS, width: 2 * PIN_RADIUS, height: 2 * PIN_RADIUS };
+}
+
+/** The ground that a mark takes up, and how many things it stands for. */
+interface Footprint extends Rect {
+  count: number;
+}
+
+export function footprint(point: Point, count: number): Footprint {
+  const { x, y, width, height } = pinRect(point);
+  const reach = count > 1 ? COUNT_REACH : 0;
+  return { x, y: y - reach, width: width + reach, height: height + reach, count };
+}
+
+export function hiddenBy(cover: Rect, mark: Footprint): number {
+  return (mark.count * overlapArea(cover, mark)) / (mark.width * mark.height);
 }
 
 /** In whole square points, so that a rounding error is no overlap. */

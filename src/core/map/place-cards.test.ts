@@ -25,6 +25,20 @@ test('a card steps aside for a cluster', () => {
   expect(placeCards(marksOf(pins), VIEW, { insets })[0].rect.y).toBeGreaterThan(400);
 });
 
+test('on a crowded map one card may hide a few videos, but not a large cluster', () => {
+  const around = [-90, 0, 90].flatMap((x) => [-90, 0, 90].map((y) => [195 + x, 400 + y]));
+  const others = around.filter(([x, y]) => x !== 195 || y !== 400);
+  const tight = { insets: { top: 230, right: 10, bottom: 240, left: 10 } };
+  const crowd = (perSpot: number) => {
+    const pins = others.flatMap(([x, y], n) =>
+      Array.from({ length: perSpot }, (_, m) => pinAt(`v${n}-${m}`, x, y)),
+    );
+    return placeCards(marksOf([pinAt('lone', 195, 400), ...pins]), VIEW, tight);
+  };
+  expect(crowd(1)).toHaveLength(1);
+  expect(crowd(20)).toEqual([]);
+});
+
 test("the selected pin's card opens even where nothing fits", () => {
   const pin = pinAt('a', 195, 400);
   const options = { controls: [{ x: 0, y: 0, width: 390, height: 844 }] };

@@ -2,6 +2,8 @@ import {
   CARD_ANCHORS,
   cardBox,
   cardRect,
+  footprint,
+  hiddenBy,
   overlapArea,
   pinRect,
   type CardFrame,
@@ -36,7 +38,7 @@ interface Spot {
   card: PlacedCard;
   /** How much of it is off the free map, or on a control, another card or that card's pin. */
   clash: number;
-  /** How much of other marks it hides. */
+  /** How many videos and stops it hides. Half of a cluster of six counts as three. */
   hidden: number;
 }
 
@@ -44,6 +46,7 @@ const MAX_CARDS = 5;
 const MAX_SHARE_OF_MAP = 0.35;
 /** Keeps placing linear in the number of pins. */
 const MAX_CANDIDATES = 24;
+const MAX_HIDDEN = 3;
 /** Where a card must open, being cut off is this much worse than touching a control. */
 const CUT_OFF_WEIGHT = 4;
 const SPACING = 8;
@@ -69,7 +72,7 @@ function leastHarmful(spots: Spot[]): Spot | undefined {
 
 /**
  * The selected pin's card always opens. A few lone pins, the most viewed first, get theirs where it
- * covers nothing. On a map too crowded for that, one card may still cover other pins.
+ * covers nothing. On a map too crowded for that, one card may still hide a few videos.
  */
 export function placeCards(marks: Marks, view: MapView, options: CardOptions = {}): PlacedCard[] {
   const { insets = NO_INSETS, controls = [], previous = [], isMoving = false } = options;
@@ -78,7 +81,10 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
   const cardArea = Math.round(PIN_CARD_SIZE.width * PIN_CARD_SIZE.height);
   const room = Math.floor((free.width * free.height * MAX_SHARE_OF_MAP) / cardArea);
   const formerAnchors = new Map(previous.map(({ id, anchor }) => [id, anchor]));
-  const markRects = [...pins, ...stops].map((mark) => pinRect(project(view, mark)));
+  const footprints = [
+    ...pins.map((group) => footprint(project(view, group), group.count)),
+    ...stops.map((stop) => footprint(project(view, stop), 1)),
+  ];
   const credits = { ...CREDITS, x: insets.left, y: view.height - insets.bottom - CREDITS.height };
   const taken = [...controls, credits];
   if (marker) taken.push(pinRect(markerHead(view, marker)), pinRect(project(view, marker)));
@@ -92,7 +98,7 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
       pinRect(point),
       Math.max(PIN_CARD_SIZE.width, PIN_CARD_SIZE.height) + 2 * SPACING,
     );
-    const neighbours = markRects.filter((mark) => overlapArea(mark, reach) > 0);
+    const neighbours = footprints.filter((mark) => overlapArea(mark, reach) > 0);
     return anchors.map((anchor) => {
       const rect = cardRect(point, anchor, PIN_CARD_SIZE);
       return {
@@ -105,7 +111,7 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
           rect,
         },
         clash: CUT_OFF_WEIGHT * (cardArea - overlapArea(rect, free)) + totalOverlap(rect, taken),
-        hidden: totalOverlap(rect, neighbours),
+        hidden: neighbours.reduce((sum, mark) => sum + hiddenBy(rect, mark), 0),
       };
     });
   }
@@ -139,7 +145,8 @@ export function placeCards(marks: Marks, view: MapView, options: CardOptions = {
     take(spotsFor(pin).find(({ clash, hidden }) => clash === 0 && hidden === 0));
   }
   if (cards.length === 0) {
-    take(leastHarmful(candidates.flatMap(spotsFor).filter(({ clash }) => clash === 0)));
+    const spots = candidates.flatMap(spotsFor);
+    take(leastHarmful(spots.filter(({ clash, hidden }) => clash === 0 && hidden <= MAX_HIDDEN)));
   }
   return cards;
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { formatViews } from '@/core/format';
 import type { Point } from '@/core/map/mercator';
@@ -17,6 +17,13 @@ import { onMap } from './on-map';
 /** Placing a card needs its size beforehand, so its text doesn't grow. The list has it full size. */
 const ONE_LINE = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
 
+/** Turns the pointer's outlined corner away from the card. */
+function pointingAt({ x, y }: Point): ViewStyle {
+  const quarters = [y === 0, x === 1, y === 1, x === 0].indexOf(true);
+  const rotate = `${45 + 90 * quarters}deg`;
+  return { left: `${100 * x}%`, top: `${100 * y}%`, transform: [{ rotate }] };
+}
+
 export const PinCard = memo(function PinCard(props: Pin & { anchor: Point }): ReactNode {
   const { video, saved, watched, anchor } = props;
   const styles = useStyles();
@@ -28,7 +35,7 @@ export const PinCard = memo(function PinCard(props: Pin & { anchor: Point }): Re
       onPress={() => router.navigate(routes.video(video.videoId))}
       style={styles.card}
     >
-      <View style={[styles.pointer, { left: `${100 * anchor.x}%`, top: `${100 * anchor.y}%` }]} />
+      <View style={[styles.pointer, pointingAt(anchor)]} />
       <View style={styles.words}>
         <Text {...ONE_LINE} style={styles.title}>
           {video.title}
@@ -51,7 +58,7 @@ export const PinCard = memo(function PinCard(props: Pin & { anchor: Point }): Re
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    ...onMap(colors),
+    ...onMap(colors, colors.outline),
     flex: 1,
     flexDirection: 'column-reverse',
     padding: space.xs,
@@ -63,7 +70,9 @@ const useStyles = themedStyles((colors) => ({
     width: space.md,
     height: space.md,
     margin: -space.md / 2,
-    transform: [{ rotate: '45deg' }],
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.ground,
   },
   words: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, paddingTop: space.xs },
