@@ -121,7 +121,7 @@ const useStyles = themedStyles((colors) => ({
   },
   panel: { borderRadius: radius.sheet },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: space.sm },
   scroller: { flexGrow: 0 },
   body: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
   flushBody: { paddingBottom: space.sm },

@@ -9,7 +9,7 @@ import { Dialog } from '@/ui/dialog';
 import { openOutside } from '@/ui/open-outside';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { showWriteFailure } from '@/ui/toast';
+import { showWriteFailure, ToastHost } from '@/ui/toast';
 
 import { Backdrop } from './backdrop';
 import { PrivacyPolicy } from './privacy-screen';
@@ -60,6 +60,10 @@ export function WelcomeScreen(): ReactNode {
           </ButtonRow>
         </View>
       </View>
+      {/* The root's would cover the button. */}
+      <View style={styles.toasts}>
+        <ToastHost position="top" />
+      </View>
       {isReading && (
         <Dialog title="Privacy policy" onClose={() => setIsReading(false)}>
           <PrivacyPolicy />
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
     padding: space.xl,
     paddingBottom: space.sm,
   },
+  toasts: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   group: { gap: space.sm },
   link: { paddingHorizontal: 0 },
 });
