@@ -42,7 +42,7 @@ test('following three live cams, one of which restarts', async ({ app, page, you
   await button(page, 'Back').click();
   await expect(cards).toHaveText([
     /Nazaré.*LIVE/,
-    /Guincho.*Check the wind.*LIVE/,
+    /Guincho.*LIVE.*Check the wind/,
     /Cascais.*LIVE/,
   ]);
   expect(youtube.requestsTo('search')).toEqual([]);
