@@ -10,6 +10,7 @@ import { useOnce } from './press-guards';
 import { Text } from './text';
 import { TextField } from './text-field';
 import { WRITE_FAILED } from './toast';
+import { useUnloadWarning } from './use-unload-warning';
 
 interface PromptOptions {
   label: string;
@@ -68,6 +69,7 @@ export function usePrompt(options: PromptOptions): { form: ReactNode; requestClo
   );
 
   const isEdited = text.trim() !== initialText.trim();
+  useUnloadWarning(isEdited);
   return { form, requestClose: isEdited ? () => setIsLeaving(true) : onClose };
 }
 

@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 
 /**
  * Takes a browser's Back for as long as there is a handler, as a dialog or a form takes Android's.
- * The browser grants one such press for each time that the user has touched the page.
+ * The browser grants one such press for each time that the user has touched the page, and none
+ * that leads to another site.
  */
 export function useBrowserBack(onBack: (() => void) | undefined): void {
   useEffect(() => {

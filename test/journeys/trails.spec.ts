@@ -118,10 +118,13 @@ test('a Trail is arranged by drag, swipe and menu, and stays so', async ({ app, 
   await expectItems(page, [FADO, SINTRA, TRAM]);
 
   await pick(SINTRA, 'Add note');
-  await test.step('the browser’s Back asks before it discards a note', async () => {
+  await test.step('neither the browser’s Back nor a reload discards a note unasked', async () => {
     await page.getByRole('textbox', { name: 'Note' }).fill('Leave from');
     await pressBrowserBack(page);
     await choose(page, 'Keep editing');
+    const asked = page.waitForEvent('dialog');
+    await page.evaluate(() => void setTimeout(() => location.reload()));
+    await (await asked).dismiss();
     await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Leave from');
   });
   await submitPrompt(page, 'Note', 'Leave from Estação do Rossio');
