@@ -4,6 +4,7 @@ import {
   CLIPBOARD,
   copiedLink,
   expectItems,
+  openTab,
   saveToNewTrail,
   submitPrompt,
 } from '../support/library';
@@ -53,6 +54,10 @@ test('a playlist is added, marks its private rows, and keeps its title in step',
   await app.relaunch(link);
   await expect(page.getByRole('heading', { name: 'Three walks' })).toBeVisible();
   await expect(button(page, /^Walk 0/)).toBeVisible();
+  // Rows show before they are on disk. The cache's size is read only after its writes.
+  await button(page, 'Back').click();
+  await openTab(page, 'Settings');
+  await expect(button(page, /^Clear cache [1-9]\d* kB/)).toBeVisible();
 
   await app.goOffline();
   await app.relaunch('/trails');
