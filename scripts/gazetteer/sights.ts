@@ -1,3 +1,4 @@
+import { MAX_LATITUDE } from '@/core/map/mercator';
 import type { PlaceKind } from '@/core/places/kinds';
 
 import type { Entry } from './entry';
@@ -36,6 +37,7 @@ export function readSights(): Entry[] {
     reachKm: radiusKm ?? REACH_KM[fame],
     fame: FAME[fame],
     countryCode: (radiusKm ?? 0) < CROSSES_BORDERS_KM ? country : undefined,
-    highlight: fame === 1,
+    // The South Pole is past the map's edge.
+    highlight: fame === 1 && Math.abs(lat) < MAX_LATITUDE,
   }));
 }

@@ -6,7 +6,7 @@ export interface Point {
 }
 
 /** Where Web Mercator's square world ends. */
-const MAX_LATITUDE = 85.051129;
+export const MAX_LATITUDE = 85.051129;
 const TILE_SIZE = 512;
 export const RADIANS = Math.PI / 180;
 

@@ -2,11 +2,13 @@ import fc from 'fast-check';
 import { statSync } from 'node:fs';
 
 import { distanceKm } from '@/core/geo';
+import { MAX_LATITUDE } from '@/core/map/mercator';
 import { PLACE_KINDS } from '@/core/places/kinds';
 
 import { openNodeSqlFile } from '../../../dev/node/sqlite';
 import { GAZETTEER_PATH } from '../../../scripts/gazetteer/inputs';
 import { createGazetteer } from './gazetteer';
+import { UNITS_PER_DEGREE } from './schema';
 
 const file = openNodeSqlFile(GAZETTEER_PATH, { readonly: true });
 const gazetteer = createGazetteer(async () => file);
@@ -212,6 +214,15 @@ test('a surprise varies, and is a place that search finds', async () => {
   const places = await Promise.all(Array.from({ length: 10 }, gazetteer.surprise));
   expect(new Set(places.map(({ name }) => name)).size).toBeGreaterThan(1);
   for (const place of places) expect(await gazetteer.search(place.name)).toContainEqual(place);
+});
+
+test('no surprise lies beyond the edge of the map', async () => {
+  const [{ furthest }] = await file.withConnection((query) =>
+    query(
+      'SELECT max(abs(lat)) AS furthest FROM highlight JOIN place ON place.id = highlight.place',
+    ),
+  );
+  expect(furthest / UNITS_PER_DEGREE).toBeLessThan(MAX_LATITUDE);
 });
 
 describe('the file', () => {
