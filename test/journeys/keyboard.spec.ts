@@ -102,7 +102,7 @@ test('a Trail is arranged, played, backed up and deleted by keyboard', async ({ 
   await enter(page, options, 'Edit note');
   await answer(page, ', on foot');
   await enter(page, 'Save');
-  await expect(button(page, /, Go early, on foot$/)).toBeVisible();
+  await expect(button(page, /views, 0:04:05, #2, Go early, on foot$/)).toBeVisible();
   await enter(page, options, 'Remove', 'Undo');
   await expectItems(page, [FADO, TRAM]);
 

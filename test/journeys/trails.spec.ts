@@ -144,7 +144,7 @@ test('a Trail is arranged by drag, swipe and menu, and stays so', async ({ app, 
   await pick('Lisbon', 'Move earlier');
   await expect(button(page, /\(\d\)$/)).toHaveText(['Lisbon (2)', 'Day trips (1)']);
   await page.getByRole('searchbox', { name: 'Search Trails' }).fill('estacao');
-  await expect(button(page, /^Sintra by train.*In Day trips.*Leave from/)).toBeVisible();
+  await expect(button(page, /^Sintra by train.*In Day trips, 0:04:05, Leave from/)).toBeVisible();
 });
 
 test('two tabs both save, and each sees the other’s work', async ({ app, page }) => {
