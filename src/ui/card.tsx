@@ -43,6 +43,38 @@ function useCardLayout(hasTrailing: boolean): { hasOneLine: boolean; isStacked: 
   return { hasOneLine: room >= 1.5 * readable, isStacked: room < readable };
 }
 
+type QuietLineProps = Pick<CardProps, 'detail' | 'figure'> & { hasOneLine: boolean };
+
+function QuietLine({ detail, figure, hasOneLine }: QuietLineProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={hasOneLine && styles.line}>
+      <Text variant="caption" color="quiet" numberOfLines={1} style={styles.shrinks}>
+        {detail}
+      </Text>
+      {!!figure && (
+        <Text variant="caption" color="quiet" numberOfLines={1} style={styles.stays}>
+          {hasOneLine ? `· ${figure}` : figure}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Note({ note }: { note: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.note}>
+      <View style={styles.noteIcon}>
+        <Icon of={StickyNote} size={14} color="accent" />
+      </View>
+      <Text variant="caption" numberOfLines={8} style={styles.shrinks}>
+        {note}
+      </Text>
+    </View>
+  );
+}
+
 /** A picture, two lines of title and one quiet line: the row that every list of content uses. */
 export function Card(props: CardProps): ReactNode {
   const {
@@ -73,16 +105,7 @@ export function Card(props: CardProps): ReactNode {
             <Text variant="label" numberOfLines={2}>
               {title}
             </Text>
-            <View style={hasOneLine && styles.line}>
-              <Text variant="caption" color="quiet" numberOfLines={1} style={styles.shrinks}>
-                {detail}
-              </Text>
-              {!!figure && (
-                <Text variant="caption" color="quiet" numberOfLines={1} style={styles.stays}>
-                  {hasOneLine ? `· ${figure}` : figure}
-                </Text>
-              )}
-            </View>
+            <QuietLine detail={detail} figure={figure} hasOneLine={hasOneLine} />
             {!!remark && (
               <Text variant="caption" color="accent" numberOfLines={2}>
                 {remark}
@@ -94,16 +117,7 @@ export function Card(props: CardProps): ReactNode {
             {number !== undefined && <NumberBadge value={number} style={styles.number} />}
           </View>
         </View>
-        {!!note && (
-          <View style={styles.note}>
-            <View style={styles.noteIcon}>
-              <Icon of={StickyNote} size={14} color="accent" />
-            </View>
-            <Text variant="caption" numberOfLines={8} style={styles.shrinks}>
-              {note}
-            </Text>
-          </View>
-        )}
+        {!!note && <Note note={note} />}
       </Touchable>
       {trailing}
     </View>
