@@ -17,7 +17,7 @@ interface ToastContent {
   onUndo?: () => void;
 }
 
-interface QueuedToast {
+interface TimedToast {
   content: ToastContent;
   endsAt?: number;
 }
@@ -27,30 +27,31 @@ const ABOVE_TAB_BAR = 72;
 const TOP_MARGIN = space.sm;
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
-/** Kept so that a toast can pass from host to host, and wait for one at launch. */
-let latest: QueuedToast | null = null;
-const latestChanged = createSignal();
+/** Tells of a change to `latest` or to `hosts`. */
+const changed = createSignal();
 
-function setLatest(toast: QueuedToast | null): void {
+/** Kept so that a toast can pass from host to host, and wait for one at launch. */
+let latest: TimedToast | null = null;
+
+function setLatest(toast: TimedToast | null): void {
   latest = toast;
-  latestChanged.emit();
+  changed.emit();
 }
 
 /** In the order of mounting. */
 let hosts: string[] = [];
-const hostsChanged = createSignal();
 
 function addHost(id: string): Unsubscribe {
   hosts.push(id);
-  hostsChanged.emit();
+  changed.emit();
   return () => {
     hosts = hosts.filter((other) => other !== id);
-    hostsChanged.emit();
+    changed.emit();
   };
 }
 
 /** The clock is ours, since the library's would also hide a toast that came just before it ran out. */
-function present(toast: QueuedToast): Unsubscribe {
+function present(toast: TimedToast): Unsubscribe {
   const now = performance.now();
   toast.endsAt ??= now + (toast.content.onUndo ? VISIBLE_MS.withUndo : VISIBLE_MS.plain);
   Toast.show({
@@ -135,8 +136,8 @@ export function ToastHost({ position = 'bottom', onRoomNeeded }: ToastHostProps)
   const { bottom } = useSafeAreaInsets();
   const reducesMotion = useReducedMotion();
   const id = useId();
-  const isNewest = useSyncExternalStore(hostsChanged.subscribe, () => hosts.at(-1) === id);
-  const toast = useSyncExternalStore(latestChanged.subscribe, () => latest);
+  const isNewest = useSyncExternalStore(changed.subscribe, () => hosts.at(-1) === id);
+  const toast = useSyncExternalStore(changed.subscribe, () => latest);
   useEffect(() => addHost(id), [id]);
   useEffect(() => (isNewest && toast ? present(toast) : undefined), [isNewest, toast]);
 
